@@ -1,0 +1,4 @@
+export * from './panel'
+export * from './scenarios'
+export * from './scoring'
+export * from './steps'
