@@ -1,0 +1,1 @@
+"""Development tooling: the launcher, seed data and every fake. No release contains it."""

@@ -1,0 +1,1 @@
+"""Sample buildings, members and history. Every name and address is invented."""
