@@ -1,23 +1,21 @@
-import uuid
 from datetime import datetime
-from typing import Literal
+from uuid import UUID
 
-from sqlalchemy import DateTime, ForeignKey, Index, Text
+from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bongsu.database import Base
-
-Language = Literal["en", "ko"]
+from bongsu.database import Base, UuidPrimaryKey
+from bongsu.schemas import Language
 
 
 class User(Base):
     __tablename__ = "users"
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    email: Mapped[str] = mapped_column(Text, unique=True)
-    display_name: Mapped[str] = mapped_column(Text)
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
     language: Mapped[Language] = mapped_column(Text)
-    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    created_at: Mapped[datetime]
 
 
 class UserSession(Base):
@@ -25,14 +23,12 @@ class UserSession(Base):
 
     __tablename__ = "user_sessions"
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
-    )
-    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    last_seen_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True), index=True)
-    expiry_warned_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]
+    last_seen_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+    expiry_warned_at: Mapped[datetime | None]
 
 
 class LoginCode(Base):
@@ -40,10 +36,10 @@ class LoginCode(Base):
 
     __tablename__ = "login_codes"
 
-    email: Mapped[str] = mapped_column(Text, primary_key=True)
-    code_hash: Mapped[str] = mapped_column(Text)
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
     failed_attempt_count: Mapped[int]
-    expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    expires_at: Mapped[datetime]
 
 
 class RateLimitAttempt(Base):
@@ -52,6 +48,6 @@ class RateLimitAttempt(Base):
     __tablename__ = "rate_limit_attempts"
     __table_args__ = (Index("ix_rate_limit_attempts_key_expires_at", "key", "expires_at"),)
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    key: Mapped[str] = mapped_column(Text)
-    expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    id: Mapped[UuidPrimaryKey]
+    key: Mapped[str]
+    expires_at: Mapped[datetime]

@@ -1,10 +1,8 @@
-import uuid
-
 from sqlalchemy import Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from bongsu.auth.models import Language
-from bongsu.database import Base
+from bongsu.database import Base, UuidPrimaryKey
+from bongsu.schemas import Language
 
 
 class ProviderLink(Base):
@@ -13,9 +11,9 @@ class ProviderLink(Base):
     __tablename__ = "provider_links"
     __table_args__ = (UniqueConstraint("language", "sort_index"),)
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
+    id: Mapped[UuidPrimaryKey]
     language: Mapped[Language] = mapped_column(Text)
     sort_index: Mapped[int]
-    title: Mapped[str] = mapped_column(Text)
-    description: Mapped[str] = mapped_column(Text)
-    url: Mapped[str] = mapped_column(Text)
+    title: Mapped[str]
+    description: Mapped[str]
+    url: Mapped[str]

@@ -1,11 +1,12 @@
-import uuid
 from datetime import datetime
 from typing import Literal
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from bongsu.database import Base
+from bongsu.auth.models import User
+from bongsu.database import Base, UuidPrimaryKey
 
 Role = Literal["manager", "member"]
 MemberChangeType = Literal["joined", "left", "removed", "reset_granted", "reset_withdrawn"]
@@ -14,12 +15,12 @@ MemberChangeType = Literal["joined", "left", "removed", "reset_granted", "reset_
 class Site(Base):
     __tablename__ = "sites"
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    slug: Mapped[str] = mapped_column(Text, unique=True)
-    name: Mapped[str] = mapped_column(Text)
-    address_text: Mapped[str] = mapped_column(Text)
-    time_zone: Mapped[str] = mapped_column(Text)
-    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    id: Mapped[UuidPrimaryKey]
+    slug: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    address_text: Mapped[str]
+    time_zone: Mapped[str]
+    created_at: Mapped[datetime]
 
     floor_plans: Mapped[list["FloorPlan"]] = relationship(lazy="raise", order_by="FloorPlan.floor")
 
@@ -30,10 +31,10 @@ class FloorPlan(Base):
     __tablename__ = "floor_plans"
     __table_args__ = (UniqueConstraint("site_id", "floor"),)
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    site_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
-    floor: Mapped[str] = mapped_column(Text)
-    storage_key: Mapped[str] = mapped_column(Text)
+    id: Mapped[UuidPrimaryKey]
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
+    floor: Mapped[str]
+    storage_key: Mapped[str]
     width: Mapped[int]
     height: Mapped[int]
 
@@ -42,35 +43,33 @@ class Membership(Base):
     __tablename__ = "memberships"
     __table_args__ = (CheckConstraint("role <> 'manager' OR can_reset", name="manager_can_reset"),)
 
-    site_id: Mapped[uuid.UUID] = mapped_column(
+    site_id: Mapped[UUID] = mapped_column(
         ForeignKey("sites.id", ondelete="CASCADE"), primary_key=True
     )
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(User.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     role: Mapped[Role] = mapped_column(Text)
     can_reset: Mapped[bool]
     notify_enabled: Mapped[bool] = mapped_column(default=True)
-    joined_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    joined_at: Mapped[datetime]
 
 
 class EnrollmentCode(Base):
     __tablename__ = "enrollment_codes"
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    site_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("sites.id", ondelete="CASCADE"), index=True
-    )
-    code_hash: Mapped[str] = mapped_column(Text, unique=True)
+    id: Mapped[UuidPrimaryKey]
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"), index=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
     # The last characters of the code, which identify it in the provider's list.
-    code_suffix: Mapped[str] = mapped_column(Text)
+    code_suffix: Mapped[str]
     role: Mapped[Role] = mapped_column(Text)
     can_reset: Mapped[bool]
     use_count: Mapped[int] = mapped_column(default=0)
     max_use_count: Mapped[int]
-    created_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    expires_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
-    revoked_at: Mapped[datetime | None] = mapped_column(DateTime(timezone=True))
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    revoked_at: Mapped[datetime | None]
 
 
 class MemberChange(Base):
@@ -81,10 +80,10 @@ class MemberChange(Base):
         Index("ix_member_changes_site_id_occurred_at", "site_id", "occurred_at", "id"),
     )
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4)
-    site_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
+    id: Mapped[UuidPrimaryKey]
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
     type: Mapped[MemberChangeType] = mapped_column(Text)
-    member_name: Mapped[str] = mapped_column(Text)
+    member_name: Mapped[str]
     # Null when the member or the provider made the change.
-    actor_name: Mapped[str | None] = mapped_column(Text)
-    occurred_at: Mapped[datetime] = mapped_column(DateTime(timezone=True))
+    actor_name: Mapped[str | None]
+    occurred_at: Mapped[datetime]

@@ -1,0 +1,41 @@
+from typing import Annotated
+
+import typer
+
+from bongsu.cli import cameras, manual
+from bongsu.cli.support import report_errors
+
+app = typer.Typer(
+    description="Run the Bongsu server and manage its sites. Settings are BONGSU_* variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    rich_markup_mode=None,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(cameras.app, name="camera", description="Set a site's camera.")
+app.add_typer(manual.app, name="manual", description="Publish the Guide's articles.")
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Apply the database migrations."""
+    from bongsu.cli.context import load_settings
+    from bongsu.migrate import upgrade_database
+
+    with report_errors():
+        upgrade_database(load_settings().database_url)
+    print("The database is up to date.")
+
+
+@app.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(help="The address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=0, max=65535, help="The port to listen on.")] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
+) -> None:
+    """Run the API and Socket.IO."""
+    from bongsu.cli.context import load_settings
+    from bongsu.server import run_server
+
+    with report_errors():
+        run_server(load_settings(), host=host, port=port, workers=workers)
