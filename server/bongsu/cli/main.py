@@ -2,7 +2,7 @@ from typing import Annotated
 
 import typer
 
-from bongsu.cli import cameras, manual
+from bongsu.cli import cameras, enrollment_codes, gateway_keys, links, manual, members, sites
 from bongsu.cli.support import report_errors
 
 app = typer.Typer(
@@ -12,6 +12,11 @@ app = typer.Typer(
     rich_markup_mode=None,
     pretty_exceptions_enable=False,
 )
+app.add_typer(sites.app, name="site", description="Import and list sites.")
+app.add_typer(gateway_keys.app, name="gateway-key", description="Issue a gateway's key.")
+app.add_typer(enrollment_codes.app, name="enrollment-code", description="Let people join a site.")
+app.add_typer(members.app, name="member", description="List and remove a site's members.")
+app.add_typer(links.app, name="links", description="Set the app's Other services links.")
 app.add_typer(cameras.app, name="camera", description="Set a site's camera.")
 app.add_typer(manual.app, name="manual", description="Publish the Guide's articles.")
 

@@ -79,12 +79,16 @@ def print_record(record: Record, *, as_json: bool) -> None:
         )
 
 
-def print_table(records: Sequence[Record], *, as_json: bool, empty_message: str) -> None:
+def print_table(
+    records: Sequence[Record], *, as_json: bool, empty_message: str, table_keys: Sequence[str] = ()
+) -> None:
+    """Print a list. `table_keys` selects the table's columns; JSON always has every key."""
     if as_json:
         _print_json({"items": records})
     elif records:
-        header = [_format_label(key).upper() for key in records[0]]
-        rows = [[_format_value(value) for value in record.values()] for record in records]
+        keys = table_keys or list(records[0])
+        header = [_format_label(key).upper() for key in keys]
+        rows = [[_format_value(record[key]) for key in keys] for record in records]
         _print_columns([header, *rows])
     else:
         print(empty_message)

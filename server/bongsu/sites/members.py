@@ -85,34 +85,34 @@ async def remove_member(
     if user_id == actor.id:
         if membership.role == "manager" and not await _has_other_manager(session, membership):
             raise LastManagerError
-        await delete_membership(session, membership, "left", actor_name=None, now=now)
+        await delete_membership(session, site_id, user_id, "left", actor_name=None, now=now)
     elif actor_membership.role == "manager":
         await delete_membership(
-            session, membership, "removed", actor_name=actor.display_name, now=now
+            session, site_id, user_id, "removed", actor_name=actor.display_name, now=now
         )
     else:
         raise ForbiddenError("Only a manager can remove another member.")
 
 
 async def leave_all_sites(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:
-    memberships = await session.scalars(
-        select(Membership).filter_by(user_id=user_id).order_by(Membership.site_id)
+    site_ids = await session.scalars(
+        select(Membership.site_id).filter_by(user_id=user_id).order_by(Membership.site_id)
     )
-    for membership in memberships:
-        await _lock_site(session, membership.site_id)
-        await delete_membership(session, membership, "left", actor_name=None, now=now)
+    for site_id in site_ids:
+        await _lock_site(session, site_id)
+        await delete_membership(session, site_id, user_id, "left", actor_name=None, now=now)
 
 
 async def delete_membership(
     session: AsyncSession,
-    membership: Membership,
+    site_id: UUID,
+    user_id: UUID,
     change_type: MemberChangeType,
     *,
     actor_name: str | None,
     now: datetime,
 ) -> None:
     """Delete without a permission check. Pending pushes stop, as each attempt needs the row."""
-    site_id, user_id = membership.site_id, membership.user_id
     await session.execute(delete(Membership).filter_by(site_id=site_id, user_id=user_id))
     await _record_change(session, site_id, user_id, change_type, actor_name=actor_name, now=now)
     await _emit_update(session, site_id, user_id, removed=True)
