@@ -1,0 +1,66 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.routing import APIRoute
+
+from bongsu.clock import Clock
+from bongsu.context import AppContext
+from bongsu.error_handlers import add_error_handlers
+from bongsu.errors import (
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    PayloadTooLargeError,
+    UnauthorizedError,
+    describe_errors,
+)
+from bongsu.middleware import BodyLimitMiddleware
+from bongsu.routers import ROUTERS
+from bongsu.settings import Settings
+
+
+def _build_operation_id(route: APIRoute) -> str:
+    return f"{route.tags[0]}_{route.name}"
+
+
+@asynccontextmanager
+async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.close_connections()
+
+
+def create_api() -> FastAPI:
+    """Build the routes alone, which needs neither settings nor a database."""
+    app = FastAPI(
+        title="Bongsu API",
+        version="0.1.0",
+        lifespan=_run_background_tasks,
+        generate_unique_id_function=_build_operation_id,
+        responses=describe_errors(
+            UnauthorizedError, PayloadTooLargeError, InvalidRequestError, DatabaseUnavailableError
+        ),
+        # The interactive pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings | None = None, clock: Clock | None = None) -> FastAPI:
+    context = AppContext(settings or Settings(), clock or Clock())
+    app = create_api()
+    app.state.context = context
+    app.add_middleware(BodyLimitMiddleware)
+    if context.settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=context.settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Content-Disposition", "Date"],
+        )
+    return app
