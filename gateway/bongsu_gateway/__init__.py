@@ -1,0 +1,1 @@
+"""Connects a fire alarm receiver and its camera to the Bongsu server."""

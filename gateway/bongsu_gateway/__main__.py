@@ -1,0 +1,3 @@
+from bongsu_gateway.cli import app
+
+app(prog_name="bongsu-gateway")
