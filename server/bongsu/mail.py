@@ -17,7 +17,7 @@ SMTP_TIMEOUT_SEC = 10
 class MailSendError(ApiError):
     status_code = 503
     code = "mail_send_failed"
-    detail = "The SMTP server did not accept the message."
+    detail = "The SMTP server did not accept the message"
 
 
 async def send_mail(settings: Settings, *, recipient: str, subject: str, body: str) -> None:

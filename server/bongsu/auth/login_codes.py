@@ -31,7 +31,7 @@ MAX_FAILURES_PER_ADDRESS = 20
 class InvalidCodeError(ApiError):
     status_code = 400
     code = "invalid_code"
-    detail = "The code is wrong, has expired or has already been used."
+    detail = "The code is wrong, has expired or has already been used"
 
 
 async def send_login_code(

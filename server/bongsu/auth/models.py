@@ -46,7 +46,7 @@ class RateLimitAttempt(Base):
     """One attempt, which counts against the limit named by `key` until `expires_at`."""
 
     __tablename__ = "rate_limit_attempts"
-    __table_args__ = (Index("ix_rate_limit_attempts_key_expires_at", "key", "expires_at"),)
+    __table_args__ = (Index(None, "key", "expires_at"),)
 
     id: Mapped[UuidPrimaryKey]
     key: Mapped[str]

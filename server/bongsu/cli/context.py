@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
+from typing import TypeVar
 
 from pydantic import ValidationError
 from sqlalchemy import select
@@ -10,8 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bongsu.cli.support import CommandError
 from bongsu.context import open_context
 from bongsu.files.storage import FileStorage
-from bongsu.settings import Settings
+from bongsu.settings import DatabaseSettings, Settings
 from bongsu.sites.models import Site
+
+AnySettings = TypeVar("AnySettings", bound=DatabaseSettings)
 
 
 @dataclass(frozen=True)
@@ -28,18 +31,17 @@ class CommandContext:
         return site
 
 
-def load_settings() -> Settings:
+def load_settings(settings_type: type[AnySettings]) -> AnySettings:
     try:
-        return Settings()
+        return settings_type()
     except ValidationError as error:
-        # Pydantic's own text would repeat the values, which include secrets.
         lines = [f"BONGSU_{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise CommandError("\n".join(lines)) from None
 
 
 @asynccontextmanager
 async def open_command_context() -> AsyncIterator[CommandContext]:
-    settings = load_settings()
+    settings = load_settings(Settings)
     async with open_context(settings) as context, context.session_factory.begin() as session:
         storage = FileStorage(settings.storage_directory)
         yield CommandContext(session, settings, storage, context.clock.now())

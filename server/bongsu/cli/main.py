@@ -2,7 +2,16 @@ from typing import Annotated
 
 import typer
 
-from bongsu.cli import cameras, enrollment_codes, gateway_keys, links, manual, members, sites
+from bongsu.cli import (
+    alarms,
+    cameras,
+    enrollment_codes,
+    gateway_keys,
+    links,
+    manual,
+    members,
+    sites,
+)
 from bongsu.cli.support import report_errors
 
 app = typer.Typer(
@@ -16,6 +25,7 @@ app.add_typer(sites.app, name="site", description="Import and list sites.")
 app.add_typer(gateway_keys.app, name="gateway-key", description="Issue a gateway's key.")
 app.add_typer(enrollment_codes.app, name="enrollment-code", description="Let people join a site.")
 app.add_typer(members.app, name="member", description="List and remove a site's members.")
+app.add_typer(alarms.app, name="alarm", description="List and close a site's open alarms.")
 app.add_typer(links.app, name="links", description="Set the app's Other services links.")
 app.add_typer(cameras.app, name="camera", description="Set a site's camera.")
 app.add_typer(manual.app, name="manual", description="Publish the Guide's articles.")
@@ -26,9 +36,10 @@ def migrate_database() -> None:
     """Apply the database migrations."""
     from bongsu.cli.context import load_settings
     from bongsu.migrate import upgrade_database
+    from bongsu.settings import DatabaseSettings
 
     with report_errors():
-        upgrade_database(load_settings().database_url)
+        upgrade_database(load_settings(DatabaseSettings).database_url)
     print("The database is up to date.")
 
 
@@ -41,6 +52,7 @@ def serve_api(
     """Run the API and Socket.IO."""
     from bongsu.cli.context import load_settings
     from bongsu.server import run_server
+    from bongsu.settings import Settings
 
     with report_errors():
-        run_server(load_settings(), host=host, port=port, workers=workers)
+        run_server(load_settings(Settings), host=host, port=port, workers=workers)

@@ -22,7 +22,7 @@ FILE_HEADERS = {
 async def get_file(key: str, signer: Signer, storage: Storage, token: str = "") -> FileResponse:
     """Serve a floor plan, photo or snapshot. Other responses contain the signed URLs."""
     if not signer.is_token_valid(key, token):
-        raise ForbiddenError("The URL's token is invalid or has expired.")
+        raise ForbiddenError("The URL's token is invalid or has expired")
     path = storage.get_path(key)
     try:
         stat_result = await asyncio.to_thread(path.stat)

@@ -14,4 +14,5 @@ async def list_links(
     user: CurrentUser, session: DatabaseSession, language: Language | None = None
 ) -> Page[ProviderLinkView]:
     """List the provider's other services, by default in the user's language."""
-    return Page(items=await service.list_links(session, language=language or user.language))
+    items = await service.list_links(session, language=language or user.language)
+    return Page[ProviderLinkView](items=items)

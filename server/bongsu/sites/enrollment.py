@@ -31,13 +31,13 @@ CodeStatus = Literal["active", "used", "expired", "revoked"]
 class UnknownCodeError(ApiError):
     status_code = 404
     code = "unknown_code"
-    detail = "No such enrollment code exists."
+    detail = "No such enrollment code exists"
 
 
 class ExpiredCodeError(ApiError):
     status_code = 410
     code = "expired_code"
-    detail = "The enrollment code has expired, has been used up or has been revoked."
+    detail = "The enrollment code has expired, has been used up or has been revoked"
 
 
 @dataclass(frozen=True)
@@ -93,7 +93,7 @@ async def redeem_enrollment_code(
 
     row = await _lock_code(session, settings, code)
     # Someone who enters their code twice is told that they have joined, not that it is used up.
-    if row is not None and await session.get(Membership, (row.site_id, user_id)):
+    if row is not None and await session.get(Membership, (row.site_id, user_id)) is not None:
         raise AlreadyJoinedError(site_id=str(row.site_id))
     if row is None or get_code_status(row, now) != "active":
         record_attempt(session, failure_limit, now=now)

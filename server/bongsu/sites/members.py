@@ -19,19 +19,19 @@ from bongsu.sites.schemas import MembershipEvent, MemberUpdate
 class AlreadyJoinedError(ApiError):
     status_code = 409
     code = "already_joined"
-    detail = "The user is already a member of this site."
+    detail = "The user is already a member of this site"
 
 
 class LastManagerError(ApiError):
     status_code = 409
     code = "last_manager"
-    detail = "A site's last manager can't leave it."
+    detail = "A site's last manager can't leave it"
 
 
 class ManagerResetRequiredError(ApiError):
     status_code = 409
     code = "manager_reset_required"
-    detail = "canReset is always true for a manager."
+    detail = "canReset is always true for a manager"
 
 
 async def add_member(
@@ -68,11 +68,11 @@ async def update_member(
     actor_membership, membership = await _lock_memberships(session, site_id, actor.id, user_id)
     if changes.notify_enabled is not None:
         if user_id != actor.id:
-            raise ForbiddenError("Only the member can change notifyEnabled.")
+            raise ForbiddenError("Only the member can change notifyEnabled")
         membership.notify_enabled = changes.notify_enabled
     if changes.can_reset is not None:
         if actor_membership.role != "manager":
-            raise ForbiddenError("Only a manager can change canReset.")
+            raise ForbiddenError("Only a manager can change canReset")
         await _set_reset_right(session, membership, changes.can_reset, actor, now)
     await _emit_update(session, site_id, user_id, removed=False)
 
@@ -91,7 +91,7 @@ async def remove_member(
             session, site_id, user_id, "removed", actor_name=actor.display_name, now=now
         )
     else:
-        raise ForbiddenError("Only a manager can remove another member.")
+        raise ForbiddenError("Only a manager can remove another member")
 
 
 async def leave_all_sites(session: AsyncSession, *, user_id: UUID, now: datetime) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from bongsu.auth.models import User
@@ -76,11 +76,10 @@ class MemberChange(Base):
     """An append-only record. It stores names, so that it outlives the accounts."""
 
     __tablename__ = "member_changes"
-    __table_args__ = (
-        Index("ix_member_changes_site_id_occurred_at", "site_id", "occurred_at", "id"),
-    )
+    __table_args__ = (Index(None, "site_id", "sequence_number"),)
 
     id: Mapped[UuidPrimaryKey]
+    sequence_number: Mapped[int] = mapped_column(Identity())
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id", ondelete="CASCADE"))
     type: Mapped[MemberChangeType] = mapped_column(Text)
     member_name: Mapped[str]

@@ -2,6 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from bongsu.auth.schemas import TypedCode
 from bongsu.files.signing import UrlSigner
 from bongsu.schemas import ApiModel
 from bongsu.sites.models import FloorPlan, MemberChangeType, Role, Site
@@ -17,7 +18,7 @@ class FloorPlanResponse(ApiModel):
     height: int
 
 
-class SiteResponse(ApiModel):
+class SiteView(ApiModel):
     id: UUID
     name: str
     address_text: str
@@ -25,7 +26,7 @@ class SiteResponse(ApiModel):
     floor_plans: list[FloorPlanResponse]
 
 
-class MembershipResponse(ApiModel):
+class MembershipView(ApiModel):
     user_id: UUID
     site_id: UUID
     role: Role
@@ -34,7 +35,7 @@ class MembershipResponse(ApiModel):
     joined_at: datetime
 
 
-class MemberResponse(MembershipResponse):
+class MemberView(MembershipView):
     display_name: str
     email: str
     reachability: Reachability
@@ -42,12 +43,16 @@ class MemberResponse(MembershipResponse):
     last_received_at: datetime | None
 
 
+class JoinRequest(ApiModel):
+    code: TypedCode
+
+
 class MemberUpdate(ApiModel):
     can_reset: bool | None = None
     notify_enabled: bool | None = None
 
 
-class MemberChangeResponse(ApiModel):
+class MemberChangeView(ApiModel):
     id: UUID
     type: MemberChangeType
     member_name: str
@@ -71,8 +76,8 @@ def build_floor_plan_response(plan: FloorPlan, signer: UrlSigner) -> FloorPlanRe
     )
 
 
-def build_site_response(site: Site, signer: UrlSigner) -> SiteResponse:
-    return SiteResponse(
+def build_site_view(site: Site, signer: UrlSigner) -> SiteView:
+    return SiteView(
         id=site.id,
         name=site.name,
         address_text=site.address_text,

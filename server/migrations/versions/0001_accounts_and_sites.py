@@ -114,13 +114,14 @@ def create_member_tables() -> None:
     op.create_table(
         "member_changes",
         sa.Column("id", sa.Uuid, primary_key=True),
+        sa.Column("sequence_number", sa.Integer, sa.Identity(), nullable=False),
         sa.Column("site_id", sa.Uuid, nullable=False),
         sa.Column("type", sa.Text, nullable=False),
         sa.Column("member_name", sa.Text, nullable=False),
         sa.Column("actor_name", sa.Text),
         sa.Column("occurred_at", TIMESTAMP, nullable=False),
         sa.ForeignKeyConstraint(["site_id"], ["sites.id"], ondelete="CASCADE"),
-        sa.Index("ix_member_changes_site_id_occurred_at", "site_id", "occurred_at", "id"),
+        sa.Index("ix_member_changes_site_id_sequence_number", "site_id", "sequence_number"),
     )
 
 

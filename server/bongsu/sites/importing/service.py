@@ -17,6 +17,7 @@ from bongsu.files.images import EncodedImage, convert_floor_plan
 from bongsu.files.input_files import InputFileError, read_input_file
 from bongsu.files.storage import FileStorage
 from bongsu.receivers.models import Receiver, Zone
+from bongsu.receivers.service import emit_receiver_state
 from bongsu.sites.importing.definition import SiteDefinition, SiteFile
 from bongsu.sites.importing.zone_list import ZoneDefinition
 from bongsu.sites.models import FloorPlan, Site
@@ -63,6 +64,8 @@ async def import_site(
     image_by_floor = dict(zip(definition.plan_path_by_floor, images, strict=True))
     await _replace_floor_plans(session, site_id, image_by_floor)
     warnings = await _list_warnings(session, receiver_id, definition)
+    # Open dashboards refetch on this event.
+    await emit_receiver_state(session, site_id=site_id, now=now)
     if dry_run:
         await session.rollback()
     return SiteImportResult(
