@@ -26,7 +26,7 @@ def sign_token(
     claims: dict[str, str | int] = {"sub": subject}
     if expires_at is not None:
         claims["exp"] = int(expires_at.timestamp())
-    return jwt.encode(claims, _derive_key(settings, purpose), ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings, purpose), ALGORITHM)
 
 
 def verify_token(settings: Settings, token: str, *, purpose: str, now: datetime) -> str | None:
@@ -34,13 +34,17 @@ def verify_token(settings: Settings, token: str, *, purpose: str, now: datetime)
     try:
         # PyJWT compares `exp` with the system time, so it is compared with `now` below.
         claims = jwt.decode(
-            token, _derive_key(settings, purpose), [ALGORITHM], options={"verify_exp": False}
+            token, _load_signing_key(settings, purpose), [ALGORITHM], options={"verify_exp": False}
         )
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         return None
     if "exp" in claims and claims["exp"] <= now.timestamp():
         return None
     return str(claims["sub"])
+
+
+def _load_signing_key(settings: Settings, purpose: str) -> jwt.Key:
+    return jwt.Key.load(_derive_key(settings, purpose), ALGORITHM)
 
 
 def _derive_key(settings: Settings, purpose: str) -> bytes:

@@ -2,7 +2,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
-from typing import TypeVar
 
 from pydantic import ValidationError
 from sqlalchemy import select
@@ -11,10 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bongsu.cli.support import CommandError
 from bongsu.context import open_context
 from bongsu.files.storage import FileStorage
-from bongsu.settings import DatabaseSettings, Settings
+from bongsu.settings import Settings
 from bongsu.sites.models import Site
-
-AnySettings = TypeVar("AnySettings", bound=DatabaseSettings)
 
 
 @dataclass(frozen=True)
@@ -31,9 +28,9 @@ class CommandContext:
         return site
 
 
-def load_settings(settings_type: type[AnySettings]) -> AnySettings:
+def load_settings() -> Settings:
     try:
-        return settings_type()
+        return Settings()
     except ValidationError as error:
         lines = [f"BONGSU_{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise CommandError("\n".join(lines)) from None
@@ -41,7 +38,7 @@ def load_settings(settings_type: type[AnySettings]) -> AnySettings:
 
 @asynccontextmanager
 async def open_command_context() -> AsyncIterator[CommandContext]:
-    settings = load_settings(Settings)
+    settings = load_settings()
     async with open_context(settings) as context, context.session_factory.begin() as session:
         storage = FileStorage(settings.storage_directory)
         yield CommandContext(session, settings, storage, context.clock.now())

@@ -12,7 +12,7 @@ from bongsu.cli import (
     members,
     sites,
 )
-from bongsu.cli.support import report_errors
+from bongsu.cli.support import report_errors, run_in_transaction
 
 app = typer.Typer(
     description="Run the Bongsu server and manage its sites. Settings are BONGSU_* variables.",
@@ -33,13 +33,14 @@ app.add_typer(manual.app, name="manual", description="Publish the Guide's articl
 
 @app.command("migrate")
 def migrate_database() -> None:
-    """Apply the database migrations."""
+    """Apply the database migrations and update the bundled Guide."""
     from bongsu.cli.context import load_settings
+    from bongsu.manual.publishing import update_bundled_articles
     from bongsu.migrate import upgrade_database
-    from bongsu.settings import DatabaseSettings
 
     with report_errors():
-        upgrade_database(load_settings(DatabaseSettings).database_url)
+        upgrade_database(load_settings().database_url)
+    run_in_transaction(lambda context: update_bundled_articles(context.session, now=context.now))
     print("The database is up to date.")
 
 
@@ -52,7 +53,6 @@ def serve_api(
     """Run the API and Socket.IO."""
     from bongsu.cli.context import load_settings
     from bongsu.server import run_server
-    from bongsu.settings import Settings
 
     with report_errors():
-        run_server(load_settings(Settings), host=host, port=port, workers=workers)
+        run_server(load_settings(), host=host, port=port, workers=workers)

@@ -1,0 +1,16 @@
+import pytest
+
+
+@pytest.fixture
+async def site(factory):
+    return await factory.create_site()
+
+
+@pytest.fixture
+async def manager(factory, site):
+    return await factory.create_member(site, role="manager", name="Kim")
+
+
+@pytest.fixture
+async def member(factory, site):
+    return await factory.create_member(site, role="member", name="Lee")
