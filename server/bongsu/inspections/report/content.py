@@ -3,16 +3,14 @@
 import datetime
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Literal
 
-ItemResult = Literal["pass", "fail", "na"]
-ReportLanguage = Literal["en", "ko"]
+from bongsu.schemas import Language
 
 
 @dataclass(frozen=True)
 class ReportItem:
     label: str
-    result: ItemResult
+    result: str
     section: str = ""
     action: str = ""
 
@@ -28,7 +26,7 @@ class ReportRecord:
     created_at: datetime.datetime
     edited_at: datetime.datetime | None
 
-    def count_items(self, result: ItemResult) -> int:
+    def count_items(self, result: str) -> int:
         return sum(item.result == result for item in self.items)
 
 
@@ -36,7 +34,7 @@ class ReportRecord:
 class Report:
     """Every datetime is in the site's time zone. `month` is None for a report of one record."""
 
-    language: ReportLanguage
+    language: Language
     site_name: str
     address_text: str
     generated_at: datetime.datetime

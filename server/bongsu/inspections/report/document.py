@@ -16,6 +16,7 @@ from bongsu.inspections.report.elements import (
     PAGE_MARGIN,
     PAGE_WIDTH,
     REGULAR_FONT,
+    register_fonts,
 )
 from bongsu.inspections.report.sections import create_header, create_month_summary, create_record
 from bongsu.inspections.report.translations import TRANSLATIONS
@@ -29,6 +30,7 @@ rl_config.useA85 = 0
 
 def render_report(report: Report) -> bytes:
     """Return the PDF. This is CPU-bound: call it through `run_in_process`."""
+    register_fonts()
     text = TRANSLATIONS[report.language]
     title = text["month_title"].format(report.month) if report.month else text["record_title"]
 

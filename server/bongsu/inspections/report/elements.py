@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import cache
 from pathlib import Path
 from xml.sax.saxutils import escape
 
@@ -33,10 +34,6 @@ BOLD_FONT = "Pretendard-Bold"
 HANJA_FONT = "HYGothic-Medium"
 HANJA_PATTERN = re.compile("[\u4e00-\u9fff]+")
 
-for font_name in (REGULAR_FONT, BOLD_FONT):
-    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
-registerFont(UnicodeCIDFont(HANJA_FONT))
-
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9.5, leading=13, textColor=ON_SURFACE)
 STRONG = BODY.clone("strong", fontName=BOLD_FONT)
 SECONDARY = BODY.clone("secondary", textColor=ON_SURFACE_VARIANT)
@@ -46,6 +43,13 @@ TITLE = STRONG.clone("title", fontSize=21, leading=27, textColor=BRAND, spaceAft
 SUBTITLE = STRONG.clone("subtitle", fontSize=12, leading=17)
 HEADING = STRONG.clone("heading", fontSize=11, leading=15, spaceBefore=16, spaceAfter=6)
 FIGURE = STRONG.clone("figure", fontSize=17, leading=21)
+
+
+@cache
+def register_fonts() -> None:
+    for font_name in (REGULAR_FONT, BOLD_FONT):
+        registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
+    registerFont(UnicodeCIDFont(HANJA_FONT))
 
 
 def create_paragraph(

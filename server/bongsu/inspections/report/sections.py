@@ -2,7 +2,7 @@
 
 from reportlab.platypus import CondPageBreak, Flowable, Paragraph, Spacer
 
-from bongsu.inspections.report.content import ItemResult, Report, ReportItem, ReportRecord
+from bongsu.inspections.report.content import Report, ReportItem, ReportRecord
 from bongsu.inspections.report.elements import (
     CAPTION,
     FAULT_CONTAINER,
@@ -21,7 +21,7 @@ from bongsu.inspections.report.elements import (
 )
 from bongsu.inspections.report.translations import Translations
 
-RESULTS: tuple[ItemResult, ...] = ("pass", "fail", "na")
+RESULTS = ("pass", "fail", "na")
 MIN_TEXT_SECTION_HEIGHT = 90
 MIN_PHOTO_SECTION_HEIGHT = 205
 

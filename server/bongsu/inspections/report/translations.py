@@ -1,10 +1,10 @@
 """The report's text and date formats in each language."""
 
-from bongsu.inspections.report.content import ReportLanguage
+from bongsu.schemas import Language
 
 Translations = dict[str, str]
 
-TRANSLATIONS: dict[ReportLanguage, Translations] = {
+TRANSLATIONS: dict[Language, Translations] = {
     "en": {
         "record_title": "Fire safety inspection record",
         "month_title": "Fire safety inspections, {0:%B} {0.year}",

@@ -1,0 +1,18 @@
+import os
+
+import pytest
+
+from bongsu.process_pool import WORKER_NICENESS, run_in_process
+
+
+async def test_function_runs_in_another_process():
+    assert await run_in_process(os.getpid) != os.getpid()
+
+
+async def test_worker_has_the_lowest_priority():
+    assert await run_in_process(os.getpriority, os.PRIO_PROCESS, 0) == WORKER_NICENESS
+
+
+async def test_exception_reaches_the_caller():
+    with pytest.raises(ValueError, match="invalid literal"):
+        await run_in_process(int, "not a number")
