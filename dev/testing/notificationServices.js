@@ -1,0 +1,4 @@
+export function createNotificationServices() {
+  return {}
+}
+export const NOTIFICATION_HANDLERS = {}

@@ -1,0 +1,4 @@
+export function startInspectionQueue() {
+  return () => {}
+}
+export async function removeUnusedPhotos() {}

@@ -1,0 +1,4 @@
+export function startNotifications() {
+  return () => {}
+}
+export async function clearNotifications() {}

@@ -1,0 +1,1 @@
+export { AddSiteScreen } from './AddSiteScreen'

@@ -1,0 +1,1 @@
+export { RestoringScreen } from './RestoringScreen'

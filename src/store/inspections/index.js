@@ -1,0 +1,3 @@
+export const reducer = (state = {}) => state
+export const persistedKeys = []
+export const selectUnsentInspectionCount = () => 0

@@ -1,0 +1,2 @@
+export const reducer = (state = {}) => state
+export const persistedKeys = []

@@ -1,0 +1,3 @@
+export function waitForTimeout(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs))
+}
