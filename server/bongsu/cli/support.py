@@ -104,7 +104,7 @@ def _print_json(value: object) -> None:
     def serialize_value(item: object) -> str:
         return item.isoformat() if isinstance(item, datetime) else str(item)
 
-    print(json.dumps(value, default=serialize_value, ensure_ascii=False))
+    print(json.dumps(value, default=serialize_value))
 
 
 def _print_columns(rows: list[list[str]]) -> None:

@@ -1,6 +1,7 @@
 """Reads the files that a provider passes to a command."""
 
 import tomllib
+from math import inf
 from pathlib import Path
 from typing import TypeVar
 
@@ -12,6 +13,7 @@ from bongsu.errors import ApiError
 Model = TypeVar("Model", bound=BaseModel)
 
 MAX_FILE_MEGABYTES = 10
+ENCODINGS = ["utf_8", "utf_16", "cp949"]
 
 
 class InputFileError(ApiError):
@@ -35,7 +37,8 @@ def read_input_file(path: Path) -> bytes:
 
 
 def decode_text(content: bytes, path: Path) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp949"]).best()
+    # The default threshold takes names that mix scripts, such as "E/V홀", for a wrong decoding.
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=inf).best()
     if match is None:
         raise InputFileError(path, "the file is not UTF-8, UTF-16 or CP949 text")
     return str(match)

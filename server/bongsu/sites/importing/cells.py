@@ -12,8 +12,22 @@ MAX_FLOOR_LENGTH = 40
 ZONE_NUMBER_PATTERN = re.compile(r"(\d{1,10}|\d{1,3}(?:[, ]\d{3}){1,3})(?:[.,]00?)? ?번?", re.ASCII)
 # 0.25, .25, 0,25, 2.5E-01 and 25%.
 COORDINATE_PATTERN = re.compile(r"(\d*[.,]?\d+(?:e[+-]?\d+)?) ?(%?)", re.ASCII)
-MISSING_VALUE_MARKERS = {"", "-", "--", "–", "—", "na", "n/a", "#n/a", "null", "none", "없음"}
-FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NULL!|NUM!)")
+MISSING_VALUE_MARKERS = {
+    "",
+    "-",
+    "--",
+    "–",
+    "—",
+    "na",
+    "n/a",
+    "#n/a",
+    "nan",
+    "null",
+    "none",
+    "없음",
+}
+# A failed formula or a control character.
+INVALID_LABEL_PATTERN = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NULL!|NUM!)|[\x00-\x1f\x7f]")
 
 
 def get_cell_text(value: object) -> str:
@@ -40,10 +54,10 @@ def parse_zone_number(value: object) -> int:
 
 
 def parse_coordinate(value: object) -> float | None:
-    text = fold_text(get_cell_text(value))
-    if text in MISSING_VALUE_MARKERS:
+    text = get_cell_text(value)
+    if fold_text(text) in MISSING_VALUE_MARKERS:
         return None
-    if match := COORDINATE_PATTERN.fullmatch(text):
+    if match := COORDINATE_PATTERN.fullmatch(fold_text(text)):
         coordinate = float(match[1].replace(",", ".")) / (100 if match[2] else 1)
         if coordinate <= 1:
             return round(coordinate, 6)
@@ -62,7 +76,7 @@ def _parse_label(value: object, max_length: int) -> str:
     if not isinstance(value, str | int | float | None):
         raise ValueError("the spreadsheet turned this value into a date; format the cell as text")
     text = get_cell_text(value)
-    if not 1 <= len(text) <= max_length or FORMULA_ERROR_PATTERN.fullmatch(text):
+    if not 1 <= len(text) <= max_length or INVALID_LABEL_PATTERN.search(text):
         raise ValueError(
             f"expected text of 1 to {max_length} characters, found {_quote_text(text)}"
         )

@@ -74,6 +74,12 @@ def test_each_encoding_gives_the_same_zones(read_csv, encoding):
     assert read_csv(CLEAN_CSV, encoding) == EXPECTED_ZONES
 
 
+def test_cp949_names_that_mix_scripts_are_read(read_csv):
+    [zone] = read_csv(HEADER_LINE + "1,※A동EPS실①E/V홀,B1,,\n", "cp949")
+
+    assert zone.name == "※A동EPS실①E/V홀"
+
+
 @pytest.mark.parametrize("name", EQUIVALENT_CSV_BY_NAME)
 def test_each_layout_gives_the_same_zones(read_csv, name):
     assert read_csv(EQUIVALENT_CSV_BY_NAME[name]) == EXPECTED_ZONES
