@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response, UploadFile
+from fastapi import APIRouter, Query, Response, UploadFile
 
 from bongsu.auth.dependencies import CurrentUser
 from bongsu.dependencies import DatabaseSession, Now
@@ -28,8 +28,6 @@ router = APIRouter(
     prefix="/inspections", tags=["inspections"], responses=describe_errors(NotFoundError)
 )
 
-InspectionId = Annotated[UUID, Path(alias="id")]
-PhotoId = Annotated[UUID, Path(alias="photoId")]
 SiteId = Annotated[UUID, Query(alias="siteId")]
 Month = Annotated[str, Query(pattern=r"^[12][0-9]{3}-(0[1-9]|1[0-2])$", description="YYYY-MM")]
 
@@ -97,17 +95,17 @@ async def get_month_report(
     return build_pdf_response(content, f"inspections-{month}.pdf")
 
 
-@router.get("/{id}")
+@router.get("/{inspection_id}")
 async def get_inspection(
-    inspection_id: InspectionId, user: CurrentUser, session: DatabaseSession, signer: Signer
+    inspection_id: UUID, user: CurrentUser, session: DatabaseSession, signer: Signer
 ) -> InspectionView:
     inspection = await service.get_inspection(session, user_id=user.id, inspection_id=inspection_id)
     return build_inspection_view(inspection, signer)
 
 
-@router.put("/{id}", responses=describe_errors(ForbiddenError))
+@router.put("/{inspection_id}", responses=describe_errors(ForbiddenError))
 async def update_inspection(
-    inspection_id: InspectionId,
+    inspection_id: UUID,
     body: InspectionContent,
     user: CurrentUser,
     session: DatabaseSession,
@@ -120,17 +118,17 @@ async def update_inspection(
     return build_inspection_view(inspection, signer)
 
 
-@router.delete("/{id}", status_code=204, responses=describe_errors(ForbiddenError))
+@router.delete("/{inspection_id}", status_code=204, responses=describe_errors(ForbiddenError))
 async def delete_inspection(
-    inspection_id: InspectionId, user: CurrentUser, session: DatabaseSession, now: Now
+    inspection_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> None:
     """Hide the inspection. Its row and photos are kept."""
     await service.delete_inspection(session, user_id=user.id, inspection_id=inspection_id, now=now)
 
 
-@router.get("/{id}/report", response_class=PdfResponse)
+@router.get("/{inspection_id}/report", response_class=PdfResponse)
 async def get_inspection_report(
-    inspection_id: InspectionId,
+    inspection_id: UUID,
     user: CurrentUser,
     session: DatabaseSession,
     storage: Storage,
@@ -151,13 +149,13 @@ async def get_inspection_report(
 
 
 @router.put(
-    "/{id}/photos/{photoId}",
+    "/{inspection_id}/photos/{photo_id}",
     max_body_size=MAX_IMAGE_BODY_BYTES,
     responses=describe_errors(ForbiddenError, TooManyPhotosError),
 )
 async def upload_photo(
-    inspection_id: InspectionId,
-    photo_id: PhotoId,
+    inspection_id: UUID,
+    photo_id: UUID,
     file: UploadFile,
     user: CurrentUser,
     session: DatabaseSession,
@@ -165,7 +163,7 @@ async def upload_photo(
     signer: Signer,
     now: Now,
 ) -> InspectionView:
-    """Add a photo. Resending a `photoId` changes nothing."""
+    """Add a photo. Resending a `photo_id` changes nothing."""
     inspection = await photos.add_photo(
         session,
         storage=storage,
@@ -178,10 +176,12 @@ async def upload_photo(
     return build_inspection_view(inspection, signer)
 
 
-@router.delete("/{id}/photos/{photoId}", status_code=204, responses=describe_errors(ForbiddenError))
+@router.delete(
+    "/{inspection_id}/photos/{photo_id}", status_code=204, responses=describe_errors(ForbiddenError)
+)
 async def delete_photo(
-    inspection_id: InspectionId,
-    photo_id: PhotoId,
+    inspection_id: UUID,
+    photo_id: UUID,
     user: CurrentUser,
     session: DatabaseSession,
     now: Now,
