@@ -1,3 +1,6 @@
+import { browserPhotos } from '../services/browserPhotos'
+import { CalendarDatePicker } from '../services/CalendarDatePicker'
+
 export function createInspectionServices() {
-  return {}
+  return { DatePicker: CalendarDatePicker, photos: browserPhotos }
 }

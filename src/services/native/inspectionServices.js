@@ -1,3 +1,6 @@
+import { DatePicker } from './DatePicker'
+import { photos } from './photos'
+
 export function createInspectionServices() {
-  return {}
+  return { DatePicker, photos }
 }
