@@ -1,10 +1,12 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import socketio
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 
+from bongsu.background import run_background_tasks
 from bongsu.clock import Clock
 from bongsu.context import AppContext
 from bongsu.error_handlers import add_error_handlers
@@ -15,7 +17,9 @@ from bongsu.errors import (
     UnauthorizedError,
     describe_errors,
 )
+from bongsu.health.router import router as health_router
 from bongsu.middleware import BodyLimitMiddleware
+from bongsu.realtime.hub import Hub
 from bongsu.routers import ROUTERS
 from bongsu.settings import Settings
 
@@ -25,8 +29,9 @@ def _build_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
-    yield
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with run_background_tasks(app.state.context, app.state.hub):
+        yield
     await app.state.context.close_connections()
 
 
@@ -35,7 +40,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Bongsu API",
         version="0.1.0",
-        lifespan=_run_background_tasks,
+        lifespan=_manage_lifespan,
         generate_unique_id_function=_build_operation_id,
         responses=describe_errors(
             UnauthorizedError, PayloadTooLargeError, InvalidRequestError, DatabaseUnavailableError
@@ -45,7 +50,7 @@ def create_api() -> FastAPI:
         redoc_url=None,
     )
     add_error_handlers(app)
-    for router in ROUTERS:
+    for router in (*ROUTERS, health_router):
         app.include_router(router)
     return app
 
@@ -54,6 +59,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     context = AppContext(settings or Settings(), clock or Clock())
     app = create_api()
     app.state.context = context
+    app.state.hub = hub = Hub(context)
     app.add_middleware(BodyLimitMiddleware)
     if context.settings.cors_origins:
         app.add_middleware(
@@ -63,4 +69,6 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
             allow_headers=["*"],
             expose_headers=["Content-Disposition", "Date"],
         )
+    # Outermost, so that an open socket retains no state of the other middleware.
+    app.add_middleware(lambda http_app: socketio.ASGIApp(hub.server, other_asgi_app=http_app))
     return app

@@ -15,14 +15,14 @@ class AppContext:
         self.settings = settings
         self.clock = clock
         self.engine = create_engine(settings.database_url, pool_size=8)
-        # Gateway reports have their own pool, so that slow requests cannot delay an alarm.
-        self.report_engine = create_engine(settings.database_url, pool_size=4)
+        # Reports and deliveries have their own pool, so that slow requests cannot delay an alarm.
+        self.alarm_engine = create_engine(settings.database_url, pool_size=4)
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def close_connections(self) -> None:
         """Close the pooled connections. The engines reconnect on their next use."""
         await self.engine.dispose()
-        await self.report_engine.dispose()
+        await self.alarm_engine.dispose()
 
 
 @asynccontextmanager

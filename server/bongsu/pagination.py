@@ -30,7 +30,8 @@ RESTRICTED_TYPES: dict[type, object] = {
 @cache
 def _get_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     value_types = tuple(RESTRICTED_TYPES.get(key_type, key_type) for key_type in key_types)
-    return TypeAdapter(GenericAlias(tuple, value_types))
+    cursor_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(cursor_type)
 
 
 def _encode_cursor(row: object, keys: Keys) -> str:

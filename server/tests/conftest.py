@@ -10,6 +10,7 @@ import uvicorn
 from bongsu.app import create_app
 from bongsu.migrate import upgrade_database
 from bongsu.settings import Settings
+from tests.support.actors import Gateway, Phone, read_json
 from tests.support.clock import FrozenClock
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.factory import Factory
@@ -90,6 +91,32 @@ async def client(app, context):
         yield client
 
 
+@pytest.fixture
+async def site(factory):
+    return await factory.create_site()
+
+
+@pytest.fixture
+def gateway(client, site):
+    return Gateway(client, site)
+
+
+@pytest.fixture
+def create_phone(client, factory, site):
+    """Enroll a new user in `site`, with the options of `Factory.create_member`."""
+
+    async def create(**options):
+        return Phone(client, await factory.create_member(site, **options), site)
+
+    return create
+
+
+@pytest.fixture
+async def phone(create_phone):
+    """The phone of Kim, a manager of `site`."""
+    return await create_phone(name="Kim")
+
+
 @pytest.fixture(scope="session")
 async def server_url(app):
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
@@ -113,3 +140,27 @@ async def connect_socket(server_url, context):
     yield connect
     for connection in connections:
         await connection.disconnect()
+
+
+@pytest.fixture
+async def fire(gateway, phone):
+    """An active fire alarm in zone 3 of `site`, reported through the gateway API."""
+    await gateway.report_zone(3, "alarm")
+    return await phone.get_open_alarm(3)
+
+
+@pytest.fixture
+async def nonfire(phone, fire):
+    """`fire`, after Kim has confirmed it as a detector fault."""
+    return read_json(await phone.confirm_alarm(fire))
+
+
+@pytest.fixture
+async def pending_command(phone, nonfire):
+    return read_json(await phone.request_reset(nonfire))
+
+
+@pytest.fixture
+async def sent_command(gateway, pending_command):
+    [command] = await gateway.poll_commands()
+    return command

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -42,6 +42,7 @@ class TimelineEntryType(StrEnum):
     CLOSED = "closed"
 
 
+ESCALATION_DELAY = timedelta(seconds=60)
 OPEN_STATUSES = (AlarmStatus.ACTIVE, AlarmStatus.CONFIRMED)
 NONFIRE_OUTCOMES = (AlarmOutcome.NONFIRE_FAULT, AlarmOutcome.NONFIRE_OTHER)
 
@@ -123,6 +124,7 @@ class TimelineEntry(Base):
     actor_name: Mapped[str | None]
     outcome: Mapped[AlarmOutcome | None]
     note: Mapped[str | None]
+    reset_command_id: Mapped[UUID | None]
     failure_reason: Mapped[str | None]
     fire_extinguished: Mapped[bool | None]
     # Identifies the camera snapshot that was taken with the event.

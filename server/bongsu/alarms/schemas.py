@@ -6,7 +6,9 @@ from pydantic import Field
 
 from bongsu.alarms.models import AlarmOutcome, AlarmStatus, AlarmType, TimelineEntryType
 from bongsu.receivers.schemas import ZoneView
+from bongsu.resets.schemas import ResetCommandView
 from bongsu.schemas import ApiModel, CalendarDate, Text
+from bongsu.sites.schemas import FloorPlanResponse
 
 Note = Annotated[Text, Field(max_length=500)]
 
@@ -31,6 +33,28 @@ class AlarmView(ApiModel):
     reset_by_name: str | None = None
     closed_at: datetime | None = None
     previous_reset_at: datetime | None = None
+
+
+class AlarmSite(ApiModel):
+    id: UUID
+    name: str
+    address_text: str
+    time_zone: str
+
+
+class CheckingMember(ApiModel):
+    user_id: UUID
+    name: str
+    started_at: datetime
+
+
+class AlarmDetail(AlarmView):
+    site: AlarmSite
+    floor_plan: FloorPlanResponse | None
+    checking_members: list[CheckingMember]
+    recipient_count: int
+    reached_count: int
+    latest_reset: ResetCommandView | None
 
 
 class AlarmFilters(ApiModel):

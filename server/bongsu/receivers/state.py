@@ -1,6 +1,7 @@
 """A receiver's state is computed on read, so no stored "normal" can go stale."""
 
 from datetime import datetime, timedelta
+from typing import Any
 
 from sqlalchemy import ColumnElement, Enum, case, exists, literal_column, or_, type_coerce
 
@@ -17,7 +18,7 @@ _HAS_DISABLED_ZONE = (
     .where(Zone.state == literal_column("'disabled'"), ~Zone.is_removed)
     .correlate(Receiver)
 )
-_STATE_TYPE = Enum(ReceiverState, native_enum=False, values_callable=list)
+_STATE_TYPE: Any = Enum(ReceiverState, native_enum=False, values_callable=list)
 
 
 def build_state_column(now: datetime) -> ColumnElement[ReceiverState]:

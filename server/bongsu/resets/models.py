@@ -63,4 +63,3 @@ Index(
     unique=True,
     postgresql_where=IS_UNFINISHED,
 )
-Index(None, ResetCommand.receiver_id, ResetCommand.requested_at)

@@ -185,11 +185,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["requested_by"], ["users.id"], ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(
-        "ix_reset_commands_receiver_id_requested_at",
-        "reset_commands",
-        ["receiver_id", "requested_at"],
-    )
     op.create_index("ix_reset_commands_requested_by", "reset_commands", ["requested_by"])
     op.create_index(
         "uq_reset_commands_unfinished",
@@ -209,6 +204,7 @@ def upgrade() -> None:
         sa.Column("actor_name", sa.Text()),
         sa.Column("outcome", sa.String(32)),
         sa.Column("note", sa.Text()),
+        sa.Column("reset_command_id", sa.Uuid()),
         sa.Column("failure_reason", sa.Text()),
         sa.Column("fire_extinguished", sa.Boolean()),
         sa.Column("gateway_event_id", sa.Uuid()),

@@ -1,0 +1,179 @@
+"""Attempts the due outbox rows over the socket and the push webhook, at least once each."""
+
+import asyncio
+import logging
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+import aiohttp
+from sqlalchemy import Row, text
+
+from bongsu.context import AppContext
+from bongsu.notifications.outbox import NOTIFICATION_LIFETIME
+from bongsu.notifications.wording import render_notification
+from bongsu.realtime.messages import Message
+from bongsu.realtime.publish import publish_messages
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 500
+# The delay doubles after each attempt. It exceeds the webhook timeout, so it also acts as the
+# lease of a claimed row.
+FIRST_RETRY_DELAY = timedelta(seconds=10)
+MAX_RETRY_DELAY = timedelta(seconds=60)
+WEBHOOK_TIMEOUT = aiohttp.ClientTimeout(total=8)
+
+# Evaluated before every attempt, so that cancellation, sign-out, muting and removal from the
+# site all take effect at once.
+SELECT_CONTENT_IF_DELIVERABLE = """
+    SELECT notifications.type, notifications.data, users.language
+    FROM notifications, user_sessions, users
+    WHERE notifications.id = delivery.notification_id AND notifications.expires_at > :now
+      AND user_sessions.id = delivery.session_id AND user_sessions.expires_at > :now
+      AND users.id = delivery.user_id
+      AND (notifications.site_id IS NULL OR (
+          SELECT notify_enabled FROM memberships
+          WHERE site_id = notifications.site_id AND user_id = users.id
+      ))
+    LIMIT 1
+"""
+
+# A fire repeats until it is acknowledged. Any other type repeats until its push is accepted.
+CLAIM_DUE_DELIVERIES = text(f"""
+    WITH due AS (
+        SELECT * FROM deliveries
+        WHERE next_attempt_at <= :now
+        ORDER BY attempt_count, next_attempt_at
+        LIMIT {BATCH_SIZE}
+        FOR UPDATE SKIP LOCKED
+    ), attempt AS (
+        SELECT delivery.notification_id, delivery.session_id, content.*, token, platform,
+               content.type IS NOT NULL AS is_deliverable
+        FROM due AS delivery
+        LEFT JOIN LATERAL ({SELECT_CONTENT_IF_DELIVERABLE}) AS content ON true
+        LEFT JOIN push_tokens
+            ON push_tokens.session_id = delivery.session_id AND :is_push_configured
+    )
+    UPDATE deliveries SET
+        attempt_count = attempt_count + is_deliverable::int,
+        next_attempt_at = CASE WHEN is_deliverable AND (type = 'fire' OR token IS NOT NULL)
+            THEN :now + least(:first_delay * 2 ^ least(attempt_count, 10), :max_delay) END,
+        sent_at = coalesce(sent_at, CASE WHEN is_deliverable AND token IS NULL THEN :now END)
+    FROM attempt
+    WHERE deliveries.notification_id = attempt.notification_id
+      AND deliveries.session_id = attempt.session_id
+    RETURNING attempt.*
+""")
+
+MARK_PUSHES_ACCEPTED = text("""
+    UPDATE deliveries SET
+        sent_at = coalesce(sent_at, :now),
+        next_attempt_at = CASE WHEN notifications.type = 'fire' THEN next_attempt_at END
+    FROM notifications
+    WHERE notifications.id = notification_id AND (notification_id, session_id) IN (
+        SELECT * FROM unnest(CAST(:notification_ids AS uuid[]), CAST(:session_ids AS uuid[]))
+    )
+""")
+
+SELECT_UNACKNOWLEDGED = text(f"""
+    SELECT delivery.notification_id, delivery.session_id, content.*
+    FROM deliveries AS delivery, LATERAL ({SELECT_CONTENT_IF_DELIVERABLE}) AS content
+    WHERE user_id = (SELECT user_id FROM user_sessions WHERE id = :session_id)
+      AND created_at > :created_after AND session_id = :session_id AND acknowledged_at IS NULL
+    ORDER BY created_at
+""")
+
+
+@dataclass(frozen=True)
+class Push:
+    notification_id: UUID
+    session_id: UUID
+    body: dict[str, Any]
+
+
+async def deliver_due_notifications(context: AppContext) -> None:
+    if pushes := await claim_due_deliveries(context):
+        async with aiohttp.ClientSession() as http_session:
+            await send_pushes(context, http_session, pushes)
+
+
+async def claim_due_deliveries(context: AppContext) -> list[Push]:
+    """Emit each due delivery to its socket and schedule its retry. Return the pushes to send."""
+    pushes: list[Push] = []
+    while True:
+        parameters = {
+            "now": context.clock.now(),
+            "first_delay": FIRST_RETRY_DELAY,
+            "max_delay": MAX_RETRY_DELAY,
+            "is_push_configured": context.settings.push_webhook_url is not None,
+        }
+        async with context.alarm_engine.begin() as connection:
+            rows = (await connection.execute(CLAIM_DUE_DELIVERIES, parameters)).all()
+            attempts = [row for row in rows if row.is_deliverable]
+            messages = _build_messages(attempts)
+            await publish_messages(connection, *messages)
+        for attempt, message in zip(attempts, messages, strict=True):
+            if attempt.token:
+                body = {"token": attempt.token, "platform": attempt.platform, **message.payload}
+                pushes.append(Push(attempt.notification_id, attempt.session_id, body))
+        if len(rows) < BATCH_SIZE:
+            return pushes
+
+
+async def send_pushes(
+    context: AppContext, http_session: aiohttp.ClientSession, pushes: list[Push]
+) -> None:
+    """POST `pushes` concurrently, without holding a database connection."""
+    url = str(context.settings.push_webhook_url)
+    failures = await asyncio.gather(*(_post_push(http_session, url, push) for push in pushes))
+    if failure_counts := Counter(filter(None, failures)):
+        logger.warning("Push webhook requests failed: %s", dict(failure_counts))
+    accepted = [push for push, failure in zip(pushes, failures, strict=True) if not failure]
+    if accepted:
+        parameters = {
+            "now": context.clock.now(),
+            "notification_ids": [push.notification_id for push in accepted],
+            "session_ids": [push.session_id for push in accepted],
+        }
+        async with context.engine.begin() as connection:
+            await connection.execute(MARK_PUSHES_ACCEPTED, parameters)
+
+
+async def list_unacknowledged_messages(context: AppContext, session_id: UUID) -> list[Message]:
+    """Return the notifications that a session may have missed while it was disconnected."""
+    now = context.clock.now()
+    parameters = {
+        "session_id": session_id,
+        "now": now,
+        "created_after": now - NOTIFICATION_LIFETIME,
+    }
+    async with context.engine.begin() as connection:
+        return _build_messages((await connection.execute(SELECT_UNACKNOWLEDGED, parameters)).all())
+
+
+def _build_messages(rows: Sequence[Row[Any]]) -> list[Message]:
+    payloads: dict[tuple[UUID, str], dict[str, Any]] = {}
+    messages = []
+    for row in rows:
+        key = (row.notification_id, row.language)
+        if key not in payloads:
+            view = render_notification(row.notification_id, row.type, row.data, row.language)
+            payloads[key] = view.model_dump(mode="json")
+        messages.append(Message("emit", str(row.session_id), "notification:new", payloads[key]))
+    return messages
+
+
+async def _post_push(http_session: aiohttp.ClientSession, url: str, push: Push) -> str | None:
+    """Return None on success, or a failure description that omits `url`, which may be secret."""
+    try:
+        async with http_session.post(
+            url, json=push.body, timeout=WEBHOOK_TIMEOUT, allow_redirects=False
+        ) as response:
+            await response.read()
+            return None if 200 <= response.status < 300 else f"HTTP {response.status}"
+    except (aiohttp.ClientError, TimeoutError) as error:
+        return type(error).__name__
