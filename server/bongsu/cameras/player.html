@@ -62,9 +62,7 @@
       }
 
       function getFrameTime() {
-        return hls
-          ? hls.playingDate?.getTime()
-          : video.getStartDate().getTime() + video.currentTime * 1000
+        return hls ? hls.playingDate?.getTime() : video.getStartDate().getTime() + video.currentTime * 1000
       }
 
       // Compares recording times, because a restart replays the last segments of a dead stream.

@@ -1,1 +1,5 @@
-export const CAMERA_ROUTES = []
+import { LiveCameraScreen } from '../../screens/LiveCameraScreen'
+
+export const CAMERA_ROUTES = [
+  { name: 'LiveCamera', component: LiveCameraScreen, options: { orientation: 'all' } }
+]
