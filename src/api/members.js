@@ -14,15 +14,14 @@ export function useMembers(siteId) {
   })
 }
 
-export function useMemberChanges(siteId, { enabled }) {
+export function useMemberChanges(siteId) {
   const { api } = useRuntime()
   const params = { path: { site_id: siteId } }
   return useQuery({
     queryKey: queryKeys.memberChanges(siteId),
     queryFn: async ({ signal }) =>
       (await api.GET('/sites/{site_id}/member-changes', { params, signal })).data.items,
-    enabled,
-    meta: { isLive: true }
+    meta: { isLive: true, isPersisted: true }
   })
 }
 
@@ -39,14 +38,16 @@ export function useUpdateMember() {
   })
 }
 
-export function useRemoveMember() {
+/** `onRemoved` runs even when the removal has already unmounted the caller. */
+export function useRemoveMember({ onRemoved } = {}) {
   const { api, queryClient } = useRuntime()
   return useMutation({
     mutationFn: ({ siteId, userId }) =>
       api.DELETE('/sites/{site_id}/members/{user_id}', {
         params: { path: { site_id: siteId, user_id: userId } }
       }),
-    onSuccess: () => {
+    onSuccess() {
+      onRemoved?.()
       refetchLiveQueries(queryClient)
     }
   })

@@ -1,4 +1,11 @@
 import { AddSiteScreen } from '../../screens/AddSiteScreen'
+import { AboutScreen } from '../../screens/AboutScreen'
+import { AlarmDetailScreen } from '../../screens/AlarmDetailScreen'
+import { AlarmTimelineScreen } from '../../screens/AlarmTimelineScreen'
+import { FloorPlanScreen } from '../../screens/FloorPlanScreen'
+import { MembersScreen } from '../../screens/MembersScreen'
+import { OtherServicesScreen } from '../../screens/OtherServicesScreen'
+import { ProfileScreen } from '../../screens/ProfileScreen'
 import { SiteDashboardScreen } from '../../screens/SiteDashboardScreen'
 import { TabNavigator } from '../TabNavigator'
 import { CAMERA_ROUTES } from './cameraRoutes'
@@ -12,6 +19,13 @@ export const SIGNED_IN_ROUTES = [
   { name: 'Tabs', component: TabNavigator },
   { name: 'AddSite', component: AddSiteScreen },
   { name: 'SiteDashboard', component: SiteDashboardScreen },
+  { name: 'AlarmDetail', component: AlarmDetailScreen },
+  { name: 'AlarmTimeline', component: AlarmTimelineScreen },
+  { name: 'FloorPlan', component: FloorPlanScreen, options: { animation: 'fade', orientation: 'all' } },
+  { name: 'Members', component: MembersScreen },
+  { name: 'Profile', component: ProfileScreen },
+  { name: 'OtherServices', component: OtherServicesScreen },
+  { name: 'About', component: AboutScreen },
   ...CAMERA_ROUTES,
   ...GUIDE_ROUTES,
   ...HISTORY_ROUTES,

@@ -22,7 +22,7 @@ export function AlarmRow({ alarm, time }) {
       title={location}
       subtitle={joinParts(time, outcome ?? type)}
       trailing={<AlarmStatusBadge alarm={alarm} />}
-      onPress={() => navigation.push('AlarmDetail', { alarmId: alarm.id })}
+      onPress={() => navigation.push('AlarmDetail', { alarmId: alarm.id, summary: alarm })}
     />
   )
 }

@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+
+import { useRuntime } from '../services/context'
+import { applyAlarm } from './cacheUpdates'
+import { MONITORED_QUERY_OPTIONS, refetchLiveQueries } from './liveQueries'
+import { queryKeys } from './queryKeys'
+
+const createAlarmParams = (alarmId) => ({ path: { alarm_id: alarmId } })
+
+export function useAlarm(alarmId) {
+  const { api } = useRuntime()
+  return useQuery({
+    ...MONITORED_QUERY_OPTIONS,
+    queryKey: queryKeys.alarm(alarmId),
+    queryFn: async ({ signal }) =>
+      (await api.GET('/alarms/{alarm_id}', { params: createAlarmParams(alarmId), signal })).data
+  })
+}
+
+export function useTimeline(siteId, alarmId) {
+  const { api } = useRuntime()
+  return useQuery({
+    ...MONITORED_QUERY_OPTIONS,
+    queryKey: queryKeys.timeline(siteId, alarmId),
+    queryFn: async ({ signal }) =>
+      (await api.GET('/alarms/{alarm_id}/timeline', { params: createAlarmParams(alarmId), signal })).data
+        .items
+  })
+}
+
+function useAlarmMutation(path, alarmId) {
+  const { api, queryClient } = useRuntime()
+  return useMutation({
+    mutationFn: async (body) => (await api.POST(path, { params: createAlarmParams(alarmId), body })).data,
+    onSuccess: (alarm) => applyAlarm(queryClient, alarm),
+    // A refusal usually means that someone else has changed the alarm.
+    onSettled() {
+      refetchLiveQueries(queryClient)
+    }
+  })
+}
+
+export const useConfirmAlarm = (alarmId) => useAlarmMutation('/alarms/{alarm_id}/confirm', alarmId)
+export const useStartChecking = (alarmId) => useAlarmMutation('/alarms/{alarm_id}/checking', alarmId)
+export const useCorrectAlarm = (alarmId) => useAlarmMutation('/alarms/{alarm_id}/correction', alarmId)

@@ -1,0 +1,1 @@
+export { AlarmDetailScreen } from './AlarmDetailScreen'

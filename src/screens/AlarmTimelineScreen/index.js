@@ -1,0 +1,1 @@
+export { AlarmTimelineScreen } from './AlarmTimelineScreen'
