@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Response
+from fastapi import APIRouter, Depends, Query, Response
 
 from bongsu.auth.dependencies import CurrentUser
 from bongsu.dependencies import DatabaseSession, Now
@@ -18,9 +18,7 @@ class SpreadsheetResponse(Response):
     media_type = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 
-async def get_joined_site(
-    site_id: Annotated[UUID, Path(alias="id")], session: DatabaseSession, user: CurrentUser
-) -> Site:
+async def get_joined_site(site_id: UUID, session: DatabaseSession, user: CurrentUser) -> Site:
     await require_membership(session, site_id=site_id, user_id=user.id)
     return await session.get_one(Site, site_id)
 
@@ -28,7 +26,7 @@ async def get_joined_site(
 JoinedSite = Annotated[Site, Depends(get_joined_site)]
 
 
-@router.get("/sites/{id}/insights")
+@router.get("/sites/{site_id}/insights")
 async def get_insights(
     site: JoinedSite, query: Annotated[InsightsQuery, Query()], session: DatabaseSession, now: Now
 ) -> InsightsResponse:
@@ -36,7 +34,7 @@ async def get_insights(
     return await service.get_insights(session, site=site, query=query, now=now)
 
 
-@router.get("/sites/{id}/alarm-export", response_class=SpreadsheetResponse)
+@router.get("/sites/{site_id}/alarm-export", response_class=SpreadsheetResponse)
 async def export_alarms(
     site: JoinedSite,
     query: Annotated[ExportQuery, Query()],

@@ -1,0 +1,1 @@
+export { GuideBookmarksScreen } from './GuideBookmarksScreen'
