@@ -1,1 +1,6 @@
-export const TRAINING_HANDLERS = {}
+import { buildPage } from './fixtures'
+
+export const TRAINING_HANDLERS = {
+  'GET /training/best-runs': buildPage([]),
+  'POST /training/runs': undefined
+}

@@ -13,14 +13,19 @@ export function calculateScore({ correctSteps, totalSteps, durationSec }) {
   return Math.max(0, Math.round((MAX_SCORE * correctSteps) / totalSteps) - calculateTimePenalty(durationSec))
 }
 
+/** A safe alternative is not a mistake. */
+export function isMistake({ verdict }) {
+  return verdict === 'wrong' || verdict === 'dangerous'
+}
+
 /**
- * Lists the steps that were not right the first time. Safe alternatives are not mistakes.
+ * Lists the steps that were not right the first time.
  *
  * @param {import('./steps').Attempt[]} attempts
  * @returns {{stepIndex: number, wrongActions: string[], isDangerous: boolean}[]}
  */
 export function listWrongSteps(attempts) {
-  const mistakes = attempts.filter(({ verdict }) => verdict === 'wrong' || verdict === 'dangerous')
+  const mistakes = attempts.filter(isMistake)
   const stepIndexes = [...new Set(mistakes.map((mistake) => mistake.stepIndex))]
 
   return stepIndexes.map((stepIndex) => {
@@ -44,4 +49,9 @@ export function scoreRun(scenario, attempts, durationSec) {
 export function isBetterRun(run, bestRun) {
   if (!bestRun) return true
   return run.score === bestRun.score ? run.durationSec < bestRun.durationSec : run.score > bestRun.score
+}
+
+/** Formats a run's duration as `m:ss`. */
+export function formatRunTime(durationSec) {
+  return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`
 }

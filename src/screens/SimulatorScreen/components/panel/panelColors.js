@@ -1,0 +1,28 @@
+/** The receiver is a physical object, so its colours are the same in both themes. */
+export const PANEL_COLORS = {
+  cabinetTop: '#39414F',
+  cabinetBottom: '#1C212A',
+  cabinetEdge: '#4A5464',
+  screw: '#667183',
+  recess: '#12161D',
+  highlight: 'rgba(255, 255, 255, 0.16)',
+  shadow: 'rgba(0, 0, 0, 0.6)',
+  label: '#AAB4C3',
+  litLabel: '#FFFFFF',
+  trainingLabel: '#B4C7FF',
+  unlitLamp: '#3A4352',
+  unlitWindow: '#262C37',
+  unlitFireLens: '#351A1F',
+  unlitFireLabel: '#8C5D63',
+  redLens: '#E0202B',
+  red: '#FF4D55',
+  amber: '#FFB938',
+  green: '#3FE68C',
+  bezel: '#05070A',
+  display: '#0A2013',
+  displayText: '#7DFFAC',
+  displayDimText: '#4DBF7B',
+  key: '#2E3543',
+  keySide: '#161A22',
+  keyLabel: '#F2F4F7'
+}
