@@ -17,6 +17,7 @@ from bongsu.alarms.models import (
     Alarm,
     AlarmOutcome,
     AlarmStatus,
+    AlarmType,
     TimelineEntry,
     TimelineEntryType,
 )
@@ -58,6 +59,9 @@ async def confirm_alarm(
     if outcome in NONFIRE_OUTCOMES:
         alarm.escalation_due_at = None
         await cancel_notifications(session, [alarm.notification_id], now=now)
+    elif alarm.type == AlarmType.FAULT and alarm.status == AlarmStatus.CONFIRMED:
+        # The members have had only a fault's quiet notification of this fire.
+        await _announce_real_fire(session, alarm, now)
     await _record_outcome(session, alarm, TimelineEntryType.CONFIRMED, note, user, now)
     return alarm
 
@@ -79,11 +83,7 @@ async def correct_alarm(
     alarm.note = note or None
     alarm.corrected_by_name = user.display_name
     alarm.corrected_at = now
-    alarm.correction_notification_id = uuid4()
-    alarm.escalation_due_at = max(now, alarm.occurred_at + ESCALATION_DELAY)
-    site = AlarmSite.model_validate(await session.get_one(Site, alarm.site_id))
-    notification = build_alarm_notification(AlarmView.model_validate(alarm), site)
-    await enqueue_notification(session, notification, now=now)
+    await _announce_real_fire(session, alarm, now)
     await _record_outcome(session, alarm, TimelineEntryType.CORRECTED, note, user, now)
     return alarm
 
@@ -154,6 +154,14 @@ async def _lock_alarm(session: AsyncSession, alarm_id: UUID, *, member_id: UUID 
     if await session.scalar(statement) is None:
         raise NotFoundError
     return await session.get_one(Alarm, alarm_id, populate_existing=True)
+
+
+async def _announce_real_fire(session: AsyncSession, alarm: Alarm, now: datetime) -> None:
+    alarm.correction_notification_id = uuid4()
+    alarm.escalation_due_at = max(now, alarm.occurred_at + ESCALATION_DELAY)
+    site = AlarmSite.model_validate(await session.get_one(Site, alarm.site_id))
+    notification = build_alarm_notification(AlarmView.model_validate(alarm), site)
+    await enqueue_notification(session, notification, now=now)
 
 
 async def _record_outcome(

@@ -16,7 +16,10 @@ ZONE_LABELS: dict[Language, str] = {"en": "Zone {number}", "ko": "{number}번 �
 TEMPLATES: dict[Language, dict[str, tuple[str, str]]] = {
     "en": {
         NotificationType.FIRE: ("Fire alarm: {siteName}", "{location}"),
-        CORRECTION: ("Real fire: {siteName}", "{location}. Changed from non-fire. Call 119."),
+        CORRECTION: (
+            "Real fire: {siteName}",
+            "{location}. Now confirmed as a real fire. Call 119.",
+        ),
         NotificationType.FAULT: ("Detector fault: {siteName}", "{location}"),
         NotificationType.RECEIVER_OFFLINE: (
             "Receiver offline",
@@ -28,7 +31,7 @@ TEMPLATES: dict[Language, dict[str, tuple[str, str]]] = {
         NotificationType.FIRE: ("화재 경보: {siteName}", "{location}"),
         CORRECTION: (
             "실제 화재: {siteName}",
-            "{location}. 비화재보에서 실제 화재로 정정되었습니다. 119에 신고하세요.",
+            "{location}. 실제 화재로 확인되었습니다. 119에 신고하세요.",
         ),
         NotificationType.FAULT: ("감지기 고장: {siteName}", "{location}"),
         NotificationType.RECEIVER_OFFLINE: (

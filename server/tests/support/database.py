@@ -31,6 +31,6 @@ def create_temporary_database():
 
 
 async def delete_all_rows(engine):
+    statements = [f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)]
     async with engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(text(f"DELETE FROM {table.name}"))
+        await connection.execute(text(";".join(statements)))
