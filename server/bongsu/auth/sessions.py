@@ -92,6 +92,6 @@ async def extend_sessions(
 
 
 async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
-    """Delete the session, with its push token and outbox rows, and close its sockets."""
+    """Delete the session, with its push token, and close its sockets."""
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
     await close_session_sockets(session, session_id)

@@ -37,7 +37,7 @@ def read_input_file(path: Path) -> bytes:
 
 
 def decode_text(content: bytes, path: Path) -> str:
-    # The default threshold takes names that mix scripts, such as "E/V홀", for a wrong decoding.
+    # The default threshold takes names that mix scripts, such as "EPS실", for a wrong decoding.
     match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=inf).best()
     if match is None:
         raise InputFileError(path, "the file is not UTF-8, UTF-16 or CP949 text")

@@ -10,7 +10,7 @@ from bongsu.sites.models import FloorPlan, MemberChangeType, Role, Site
 Reachability = Literal["reachable", "unconfirmed", "muted", "signed_out"]
 
 
-class FloorPlanResponse(ApiModel):
+class FloorPlanView(ApiModel):
     id: UUID
     floor: str
     image_url: str
@@ -23,7 +23,7 @@ class SiteView(ApiModel):
     name: str
     address_text: str
     time_zone: str
-    floor_plans: list[FloorPlanResponse]
+    floor_plans: list[FloorPlanView]
 
 
 class MembershipView(ApiModel):
@@ -66,8 +66,8 @@ class MembershipEvent(ApiModel):
     removed: bool
 
 
-def build_floor_plan_response(plan: FloorPlan, signer: UrlSigner) -> FloorPlanResponse:
-    return FloorPlanResponse(
+def build_floor_plan_view(plan: FloorPlan, signer: UrlSigner) -> FloorPlanView:
+    return FloorPlanView(
         id=plan.id,
         floor=plan.floor,
         image_url=signer.build_file_url(plan.storage_key),
@@ -82,5 +82,9 @@ def build_site_view(site: Site, signer: UrlSigner) -> SiteView:
         name=site.name,
         address_text=site.address_text,
         time_zone=site.time_zone,
-        floor_plans=[build_floor_plan_response(plan, signer) for plan in site.floor_plans],
+        floor_plans=[build_floor_plan_view(plan, signer) for plan in site.floor_plans],
     )
+
+
+FloorPlanResponse = FloorPlanView
+build_floor_plan_response = build_floor_plan_view

@@ -63,7 +63,7 @@ async def import_site(
     zone_changes = await _replace_zones(session, receiver_id, definition.zones)
     image_by_floor = dict(zip(definition.plan_path_by_floor, images, strict=True))
     await _replace_floor_plans(session, site_id, image_by_floor)
-    warnings = await _list_warnings(session, receiver_id, definition)
+    warnings = await _list_warnings(session, site_id, definition)
     # Open dashboards refetch on this event.
     await emit_receiver_state(session, site_id=site_id, now=now)
     if dry_run:
@@ -156,12 +156,12 @@ async def _replace_floor_plans(
 
 
 async def _list_warnings(
-    session: AsyncSession, receiver_id: UUID, definition: SiteDefinition
+    session: AsyncSession, site_id: UUID, definition: SiteDefinition
 ) -> list[str]:
     orphaned_alarms = await session.execute(
         select(Alarm.id, Zone.number)
         .join(Alarm.zone)
-        .where(Alarm.receiver_id == receiver_id, IS_OPEN, Zone.is_removed)
+        .where(Alarm.site_id == site_id, IS_OPEN, Zone.is_removed)
         .order_by(Zone.number)
     )
     warnings = [
