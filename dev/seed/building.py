@@ -52,10 +52,12 @@ class Building(BaseModel, extra="forbid"):
     address: str
     receiver_model: str
     remote_reset_enabled: bool = True
+    has_camera: bool = True
     time_zone: str = "Asia/Seoul"
     language: Literal["en", "ko"] = "en"
     floors: list[Floor]
     unmapped_zones: list[Zone] = []
+    zone_names: dict[int, str] = {}  # By zone number, where it differs from the room's name.
     incidents: list[Incident] = []
 
 

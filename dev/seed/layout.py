@@ -51,7 +51,7 @@ def list_zones(building: Building) -> list[Zone]:
     mapped_zones = [
         Zone(
             number=area.room.zone,
-            name=area.room.name,
+            name=building.zone_names.get(area.room.zone, area.room.name),
             floor=floor.name,
             x=round(area.center_x / PLAN_WIDTH, 3),
             y=round(area.pin_y / PLAN_HEIGHT, 3),

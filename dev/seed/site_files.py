@@ -7,16 +7,17 @@ from pathlib import Path
 
 from dev.seed.building import Building, Floor, Zone
 from dev.seed.floor_plan import draw_floor_plan
+from dev.seed.layout import list_zones
 
 
-def write_site_files(building: Building, zones: list[Zone], output_directory: Path) -> Path:
+def write_site_files(building: Building, output_directory: Path) -> Path:
     """Write the site file, its zone list and its floor plans, and return the site file's path."""
     output_directory.mkdir(parents=True, exist_ok=True)
     zones_path = output_directory / f"{building.slug}.csv"
     with zones_path.open("w", encoding="utf-8", newline="") as zones_file:
         writer = csv.DictWriter(zones_file, list(Zone.model_fields))
         writer.writeheader()
-        writer.writerows(zone.model_dump() for zone in zones)
+        writer.writerows(zone.model_dump() for zone in list_zones(building))
 
     sections = [
         format_toml_pairs(

@@ -1,0 +1,1 @@
+"""The stack that the Playwright tests run against. e2e/support starts it."""

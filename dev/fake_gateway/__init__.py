@@ -1,0 +1,1 @@
+"""A simulated receiver and camera behind a client of the real gateway API."""
