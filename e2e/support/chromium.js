@@ -1,0 +1,14 @@
+import fs from 'node:fs'
+import path from 'node:path'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+export function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    process.env.PATH.split(path.delimiter)
+      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+      .find(fs.existsSync)
+  if (!executablePath) throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.')
+  return executablePath
+}

@@ -1,0 +1,47 @@
+import path from 'node:path'
+
+import { listControlDefects } from './controlAudit'
+import { expect, test as e2eTest } from './index'
+import { REPOSITORY_DIRECTORY } from './paths'
+import { COLOR_SCHEMES, VIEWPORTS } from './variants'
+
+export { expect, goOffline, goOnline, signIn } from './index'
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'build/screenshots')
+// Sheets and layout callbacks run on JavaScript timers, and no event marks their end.
+const LAYOUT_DELAY_MS = 400
+
+async function waitForStableLayout(page) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS)
+  await page.evaluate(() =>
+    Promise.allSettled([document.fonts.ready, ...[...document.images].map((image) => image.decode())]).then(
+      () => {}
+    )
+  )
+}
+
+async function captureVariants(page, pathPrefix) {
+  const initialViewport = page.viewportSize()
+  const defects = new Set()
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport)
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme })
+      await waitForStableLayout(page)
+      await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` })
+    }
+    for (const defect of await page.evaluate(listControlDefects)) defects.add(defect)
+  }
+  await page.emulateMedia({ colorScheme: 'light' })
+  await page.setViewportSize(initialViewport)
+  return [...defects]
+}
+
+export const test = e2eTest.extend({
+  /** Writes the current state in each theme and size, and checks its controls. */
+  capture: ({ page: defaultPage, language }, use) =>
+    use(async (name, page = defaultPage) => {
+      const defects = await captureVariants(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}`))
+      expect.soft(defects, `control defects in ${name}`).toEqual([])
+    })
+})
