@@ -4,6 +4,7 @@ import { useRuntime } from '../services/context'
 import { applyAlarm } from './cacheUpdates'
 import { MONITORED_QUERY_OPTIONS, refetchLiveQueries } from './liveQueries'
 import { queryKeys } from './queryKeys'
+import { isResetUnfinished, RESET_POLL_INTERVAL_MS } from './resets'
 
 const createAlarmParams = (alarmId) => ({ path: { alarm_id: alarmId } })
 
@@ -11,6 +12,10 @@ export function useAlarm(alarmId) {
   const { api } = useRuntime()
   return useQuery({
     ...MONITORED_QUERY_OPTIONS,
+    refetchInterval: ({ state }) =>
+      isResetUnfinished(state.data?.latestReset)
+        ? RESET_POLL_INTERVAL_MS
+        : MONITORED_QUERY_OPTIONS.refetchInterval,
     queryKey: queryKeys.alarm(alarmId),
     queryFn: async ({ signal }) =>
       (await api.GET('/alarms/{alarm_id}', { params: createAlarmParams(alarmId), signal })).data

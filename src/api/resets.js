@@ -7,7 +7,7 @@ import { refetchLiveQueries } from './liveQueries'
 import { queryKeys } from './queryKeys'
 
 const RESET_TIMEOUT_MS = 30_000
-const POLL_INTERVAL_MS = 2000
+export const RESET_POLL_INTERVAL_MS = 2000
 
 export const isResetUnfinished = (command) => command?.state === 'pending' || command?.state === 'sent'
 
@@ -24,14 +24,16 @@ export function useReset(alarm) {
         params: { path: { receiver_id: alarm.receiverId } },
         body: { alarmEventId: alarm.id, fireExtinguished }
       })
-      return applyResetCommand(queryClient, data)
+      applyResetCommand(queryClient, data)
+      // Counted from the response, so the app never reports a timeout while the command can still run.
+      return { commandId: data.id, deadline: Date.now() + RESET_TIMEOUT_MS }
     },
     onSettled() {
       refetchLiveQueries(queryClient)
     }
   })
 
-  const commandId = request.data?.id
+  const { commandId, deadline } = request.data ?? {}
   const { data: command } = useQuery({
     queryKey: queryKeys.reset(commandId),
     async queryFn({ signal }) {
@@ -42,13 +44,11 @@ export function useReset(alarm) {
       return applyResetCommand(queryClient, data)
     },
     enabled: ({ state }) => isResetUnfinished(state.data),
-    staleTime: POLL_INTERVAL_MS,
-    refetchInterval: POLL_INTERVAL_MS
+    staleTime: RESET_POLL_INTERVAL_MS,
+    refetchInterval: RESET_POLL_INTERVAL_MS
   })
 
-  const hasTimedOut = useHasExpired(
-    isResetUnfinished(command) ? request.submittedAt + RESET_TIMEOUT_MS : null
-  )
+  const hasTimedOut = useHasExpired(isResetUnfinished(command) ? deadline : null)
   return {
     request,
     command: hasTimedOut ? { ...command, state: 'failed', failureReason: 'timeout' } : command

@@ -43,7 +43,8 @@ export function startSyncTask(syncData) {
 
   const unsubscribeFromResume = subscribeToResume(requestSync)
   const unsubscribeFromOnline = onlineManager.subscribe((isOnline) => {
-    if (isOnline) requestSync()
+    // A run's own requests also change the online state, and must not bypass the backoff.
+    if (isOnline && !isRunning) requestSync()
   })
   requestSync()
 
