@@ -1,3 +1,1 @@
-export const reducer = (state = {}) => state
-export const persistedKeys = []
-export const selectUnsentInspectionCount = () => 0
+export * from './inspectionsSlice'

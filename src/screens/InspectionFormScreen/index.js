@@ -1,0 +1,1 @@
+export { InspectionFormScreen } from './InspectionFormScreen'

@@ -1,0 +1,1 @@
+export { InspectionListScreen } from './InspectionListScreen'

@@ -1,0 +1,1 @@
+export { InspectionPhotosScreen } from './InspectionPhotosScreen'
