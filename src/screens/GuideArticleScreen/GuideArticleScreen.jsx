@@ -13,6 +13,7 @@ import { ScreenScrollView } from '../components/ScreenScrollView'
 import { SkeletonBlock, SkeletonCard } from '../components/Skeleton'
 import { ArticleView } from './components/ArticleView'
 
+const EMERGENCY_URL = 'tel:119'
 const SKELETON = (
   <>
     <SkeletonBlock height={88} />
@@ -23,11 +24,12 @@ const SKELETON = (
 export function GuideArticleScreen({ navigation, route }) {
   const { t } = useTranslation()
   const article = useSelector((state) => selectArticle(state, route.params.slug))
-  const [hasLinkFailed, setHasLinkFailed] = useState(false)
+  const [linkError, setLinkError] = useState(null)
 
   function openLink(url) {
-    setHasLinkFailed(false)
-    Linking.openURL(url).catch(() => setHasLinkFailed(true))
+    const errorKey = url === EMERGENCY_URL ? 'alarm.dialFailed' : 'guide.article.linkFailed'
+    setLinkError(null)
+    Linking.openURL(url).catch(() => setLinkError(t(errorKey)))
   }
 
   // Someone who opens the fire steps before they have been downloaded still needs the dialler.
@@ -37,15 +39,15 @@ export function GuideArticleScreen({ navigation, route }) {
     <ScreenLayout
       title={t(article ? `guide.categories.${article.category}.title` : 'common.tabs.guide')}
       actions={article && <BookmarkButton article={article} />}
-      bar={hasLinkFailed && <OfflineBar icon="link-off" message={t('guide.article.linkFailed')} />}
+      bar={linkError && <OfflineBar icon="alert-circle-outline" message={linkError} />}
       footer={
         hasCallButton && (
           <Button
             isCompact
             variant="danger"
             icon="phone"
-            label={t('guide.article.call')}
-            onPress={() => openLink('tel:119')}
+            label={t('alarm.call')}
+            onPress={() => openLink(EMERGENCY_URL)}
           />
         )
       }
