@@ -13,7 +13,7 @@ from bongsu_gateway.bus import Bus
 from bongsu_gateway.config import Config
 from bongsu_gateway.monitor import POLL_INTERVAL_SEC
 from bongsu_gateway.panel import Panel, Reading
-from bongsu_gateway.signals import SIGNAL_PRIORITY, Signal, Zone
+from bongsu_gateway.signals import BIT_TABLES, SIGNAL_PRIORITY, Signal, Zone
 
 MAX_POLL_DURATION_SEC = 0.25
 STATE_STYLES = {
@@ -48,6 +48,7 @@ def print_reading(
 ) -> None:
     names = [name for name in SIGNAL_PRIORITY if any(name in zone.signals for zone in zones)]
     table = Table("Zone", "State", *(f"{name.capitalize()} input" for name in names))
+    table.caption = "Inputs are device:address.bit"
     for zone in zones:
         cells = [format_signal(zone.signals.get(name), reading) for name in names]
         table.add_row(str(zone.number), format_state(zone, reading), *cells)
@@ -84,4 +85,5 @@ def format_signal(signal: Signal | None, reading: Reading) -> Text:
     if signal is None:
         return Text()
     label = {True: "ON ", False: "off", None: "?  "}[signal.is_active(reading.values)]
-    return Text.assemble(label, (f" {signal}", "dim"))
+    suffix = "" if signal.table in BIT_TABLES else f".{signal.bit}"
+    return Text.assemble(label, (f" {signal.device_id}:{signal.address}{suffix}", "dim"))

@@ -18,6 +18,9 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SEC = 0.1
 MAX_READING_AGE_SEC = 5.0
+# When a panel loses power, its fire contacts can open before its healthy contact does. The end of
+# an alarm is therefore reported only after this many readings.
+CLEAR_READING_COUNT = 10
 
 
 class Monitor:
@@ -36,6 +39,7 @@ class Monitor:
         self._observed_states: dict[int, ZoneState] = {}
         self._reported_states: dict[int, ZoneState] = {}
         self._due_zone_numbers: set[int] = set()
+        self._remaining_clear_counts: dict[int, int] = {}
         self._is_resetting = False
         self._trusted_until = -math.inf
         self._errors: list[str] = []
@@ -83,13 +87,14 @@ class Monitor:
         for number, state in reading.states.items():
             previous_state = self._observed_states.get(number, "normal")
             reported_state = self._reported_states.get(number)
+            is_debounced = self._debounce_state(number, state)
             if state != previous_state:
                 logger.info("Zone %d: %s", number, state)
             if state == reported_state == "alarm" and previous_state != "alarm":
                 # The zone dropped during untrusted readings and alarmed again. Without the
                 # intermediate state, the server would take the new fire for the confirmed one.
                 changes += [(number, previous_state), (number, state)]
-            elif (is_trusted or state == "alarm") and (
+            elif (state == "alarm" or (is_trusted and is_debounced)) and (
                 state != reported_state or number in self._due_zone_numbers
             ):
                 changes.append((number, state))
@@ -97,6 +102,15 @@ class Monitor:
         self._reported_states.update(changes)
         self._due_zone_numbers.difference_update(number for number, _ in changes)
         return changes
+
+    def _debounce_state(self, number: int, state: ZoneState) -> bool:
+        """Count one reading. Return whether the zone has been out of alarm for long enough."""
+        counts = self._remaining_clear_counts
+        if state == "alarm":
+            counts[number] = CLEAR_READING_COUNT
+        elif counts.get(number):
+            counts[number] -= 1
+        return not counts.get(number)
 
     def _log_errors(self, errors: list[str]) -> None:
         if errors == self._errors:

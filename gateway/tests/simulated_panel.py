@@ -7,6 +7,7 @@ from pymodbus.constants import ExcCodes
 from pymodbus.server import ModbusSerialServer, ModbusTcpServer
 from pymodbus.simulator import DataType, SimData, SimDevice
 
+from bongsu_gateway.monitor import CLEAR_READING_COUNT
 from tests.polling import wait_until
 
 READ_COILS, READ_DISCRETE_INPUTS, READ_HOLDING_REGISTERS, READ_INPUT_REGISTERS = 1, 2, 3, 4
@@ -70,7 +71,8 @@ class SimulatedPanel:
     async def stop(self):
         await self._server.shutdown()
 
-    async def wait_for_polls(self, poll_count=4):
+    async def wait_for_polls(self, poll_count=CLEAR_READING_COUNT + 4):
+        """By default, wait until the gateway must have queued any change made before the call."""
         expected_count = self.poll_count + poll_count
         await wait_until(lambda: self.poll_count >= expected_count)
 

@@ -71,6 +71,18 @@ async def test_dead_panel_does_not_clear_an_alarm(gateway, api, panel):
     assert api.get_states(3) == ["normal", "alarm"]
 
 
+async def test_fire_contact_that_opens_first_does_not_clear_an_alarm(gateway, api, panel):
+    panel.alarms.add(3)
+    await api.wait_for_state(3, "alarm")
+
+    panel.alarms.clear()
+    await panel.wait_for_polls(3)
+    panel.is_healthy = False
+
+    await panel.wait_for_polls()
+    assert api.get_states(3) == ["normal", "alarm"]
+
+
 async def test_one_unreadable_module_stops_heartbeats(gateway, api, panel):
     panel.failing_function_codes.add(READ_COILS)
 

@@ -42,7 +42,7 @@ async def test_result_is_followed_by_every_zone(start_with_fire, api):
 
     await api.wait_for_state(3, "normal")
     later_events = api.events[api.events.index(result) + 1 :]
-    assert [event["zoneNumber"] for event in later_events] == [1, 2, 3, 4, 5]
+    assert sorted(event["zoneNumber"] for event in later_events) == [1, 2, 3, 4, 5]
 
 
 async def test_self_timed_output_gets_a_single_write(start_with_fire, api, panel):
