@@ -20,15 +20,15 @@ async function waitForStableLayout(page) {
   )
 }
 
-async function captureVariants(page, pathPrefix) {
+async function captureVariants(page, pathPrefix, { isLandscape = false }) {
   const initialViewport = page.viewportSize()
   const defects = new Set()
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport)
+  for (const { width, height } of VIEWPORTS) {
+    await page.setViewportSize(isLandscape ? { width: height, height: width } : { width, height })
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme })
       await waitForStableLayout(page)
-      await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` })
+      await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${width}.png` })
     }
     for (const defect of await page.evaluate(listControlDefects)) defects.add(defect)
   }
@@ -40,8 +40,8 @@ async function captureVariants(page, pathPrefix) {
 export const test = e2eTest.extend({
   /** Writes the current state in each theme and size, and checks its controls. */
   capture: ({ page: defaultPage, language }, use) =>
-    use(async (name, page = defaultPage) => {
-      const defects = await captureVariants(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}`))
+    use(async (name, page = defaultPage, options = {}) => {
+      const defects = await captureVariants(page, path.join(OUTPUT_DIRECTORY, `${name}.${language}`), options)
       expect.soft(defects, `control defects in ${name}`).toEqual([])
     })
 })
