@@ -5,11 +5,14 @@ import json
 import sys
 
 from dev.e2e_backend.fixtures import create_fixtures_app
+from dev.fake_server.app import run_fake_backend
 from dev.stack.addresses import find_free_addresses
 from dev.stack.bundlers import build_preview_process
 from dev.stack.network import serve_app
 from dev.stack.processes import run_until_interrupted
 from dev.stack.real_backend import run_temporary_backend
+
+BACKEND_RUNNERS = {"real": run_temporary_backend, "fake": run_fake_backend}
 
 
 async def wait_until_stdin_closes() -> None:
@@ -24,7 +27,7 @@ async def wait_until_stdin_closes() -> None:
 async def run_test_stack() -> None:
     addresses = find_free_addresses()
     async with (
-        run_temporary_backend(addresses) as backend,
+        BACKEND_RUNNERS[sys.argv[1]](addresses) as backend,
         serve_app(create_fixtures_app(backend)) as fixtures_url,
         build_preview_process(addresses, is_static=True),
     ):
@@ -34,4 +37,5 @@ async def run_test_stack() -> None:
         await wait_until_stdin_closes()
 
 
-run_until_interrupted(run_test_stack)
+if __name__ == "__main__":
+    run_until_interrupted(run_test_stack)

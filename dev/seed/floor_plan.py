@@ -1,5 +1,7 @@
 """Draws a floor as an architectural plan."""
 
+import hashlib
+
 from dev.canvas import Canvas
 from dev.seed import layout
 from dev.seed.building import Floor
@@ -15,6 +17,11 @@ WINDOW_COLOR = "#D5E2FF"
 LABEL_COLOR = "#556070"
 DOOR_WIDTH = 56
 LABEL_SIZE = 40
+
+
+def get_plan_file_name(floor: Floor) -> str:
+    digest = hashlib.sha256(floor.model_dump_json().encode()).hexdigest()
+    return f"plan-{digest[:8]}.png"
 
 
 def draw_floor_plan(floor: Floor) -> bytes:

@@ -1,12 +1,11 @@
 """Writes a building as the files that `site import` reads."""
 
 import csv
-import hashlib
 import json
 from pathlib import Path
 
 from dev.seed.building import Building, Floor, Zone
-from dev.seed.floor_plan import draw_floor_plan
+from dev.seed.floor_plan import draw_floor_plan, get_plan_file_name
 from dev.seed.layout import list_zones
 
 
@@ -43,8 +42,7 @@ def write_site_files(building: Building, output_directory: Path) -> Path:
 
 def write_floor_plan(floor: Floor, output_directory: Path) -> Path:
     """Draw `floor` unless `output_directory` already has the plan of an identical floor."""
-    digest = hashlib.sha256(floor.model_dump_json().encode()).hexdigest()
-    image_path = output_directory / f"plan-{digest[:8]}.png"
+    image_path = output_directory / get_plan_file_name(floor)
     if not image_path.exists():
         image_path.write_bytes(draw_floor_plan(floor))
     return image_path

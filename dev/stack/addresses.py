@@ -17,6 +17,9 @@ class Addresses:
         host = LOOPBACK_HOST if self.host == "0.0.0.0" else self.host
         return f"http://{host}:{self.ports[service]}"
 
+    def get_stream_url(self) -> str:
+        return f"{self.get_url('gateway')}/stream"
+
     def list_preview_origins(self) -> list[str]:
         return [self.get_url("preview"), f"http://localhost:{self.ports['preview']}"]
 

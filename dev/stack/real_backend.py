@@ -39,7 +39,7 @@ async def run_real_backend(
             broker_url=get_broker_url(),
             public_url=addresses.get_url("api"),
             smtp_url=await stack.enter_async_context(serve_smtp(mail_sink)),
-            stream_url=f"{addresses.get_url('gateway')}/stream",
+            stream_url=addresses.get_stream_url(),
             cors_origins=",".join(addresses.list_preview_origins()),
         )
         await migrate_database(configuration)
