@@ -33,7 +33,7 @@ app.add_typer(manual.app, name="manual", description="Publish the Guide's articl
 
 @app.command("migrate")
 def migrate_database() -> None:
-    """Apply the database migrations and update the bundled Guide."""
+    """Apply the migrations and update the bundled Guide."""
     from bongsu.cli.context import load_settings
     from bongsu.manual.publishing import update_bundled_articles
     from bongsu.migrate import upgrade_database

@@ -110,7 +110,9 @@ def _print_json(value: object) -> None:
 def _print_columns(rows: list[list[str]]) -> None:
     """Align by terminal cells, of which Hangul takes two. An id is never wrapped or truncated."""
     widths = [max(map(cell_len, column)) for column in zip(*rows, strict=True)]
-    print("\n".join("  ".join(map(set_cell_size, row, widths)).rstrip() for row in rows))
+    table = "\n".join("  ".join(map(set_cell_size, row, widths)).rstrip() for row in rows)
+    # The terminal's encoding may lack a character of a name.
+    typer.echo(table.encode(sys.stdout.encoding, "replace"))
 
 
 def _format_label(key: str) -> str:

@@ -113,7 +113,9 @@ async def delete_membership(
     now: datetime,
 ) -> None:
     """Delete without a permission check. Pending pushes stop, as each attempt needs the row."""
-    await session.execute(delete(Membership).filter_by(site_id=site_id, user_id=user_id))
+    statement = delete(Membership).filter_by(site_id=site_id, user_id=user_id)
+    if await session.scalar(statement.returning(Membership.user_id)) is None:
+        return  # A concurrent request has deleted and recorded it.
     await _record_change(session, site_id, user_id, change_type, actor_name=actor_name, now=now)
     await _emit_update(session, site_id, user_id, removed=True)
     await remove_user_from_site(session, user_id, site_id)

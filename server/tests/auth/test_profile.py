@@ -1,3 +1,4 @@
+import asyncio
 import unicodedata
 
 import pytest
@@ -65,12 +66,12 @@ async def test_deletion_leaves_the_name_on_records(client, context, factory):
     assert (stored_alarm.confirmed_by, stored_alarm.confirmed_by_name) == (None, "Kim")
 
 
-async def test_deletion_is_recorded_as_leaving_each_site(client, factory):
+async def test_concurrent_deletions_are_recorded_as_leaving_once(client, factory):
     site = await factory.create_site()
     last_manager = await factory.create_member(site, name="Kim")
     member = await factory.create_member(site, role="member", name="Lee")
 
-    await client.delete("/me", headers=last_manager.headers)
+    await asyncio.gather(*(client.delete("/me", headers=last_manager.headers) for _ in range(3)))
 
     response = await client.get(f"/sites/{site.id}/member-changes", headers=member.headers)
     [change] = response.json()["items"]

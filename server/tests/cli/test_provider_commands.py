@@ -3,11 +3,6 @@ from uuid import uuid4
 import pytest
 
 
-@pytest.fixture
-async def site(factory):
-    return await factory.create_site()
-
-
 async def test_a_created_code_enrolls_a_user(client, factory, site, run_json_command):
     user = await factory.create_user()
     options = ["--role", "member", "--can-reset"]

@@ -9,10 +9,9 @@ from tests.conformance.operations import ExampleData, Operation
 
 
 @pytest.fixture
-async def example_data(client, context, factory):
+async def example_data(client, context, factory, site):
     """Store one site with one resource of every kind."""
     now = context.clock.now()
-    site = await factory.create_site()
     manager = await factory.create_member(site)
     alarm = await factory.create_alarm(site)
     command = ResetCommand(

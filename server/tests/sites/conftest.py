@@ -2,11 +2,6 @@ import pytest
 
 
 @pytest.fixture
-async def site(factory):
-    return await factory.create_site()
-
-
-@pytest.fixture
 async def manager(factory, site):
     return await factory.create_member(site, role="manager", name="Kim")
 
