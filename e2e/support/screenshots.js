@@ -23,6 +23,8 @@ async function waitForStableLayout(page) {
 async function captureVariants(page, pathPrefix, { isLandscape = false }) {
   const initialViewport = page.viewportSize()
   const defects = new Set()
+  // The preview's notification shade stands for the operating system, and is no part of a screen.
+  const style = await page.addStyleTag({ content: '#notification-shade { display: none }' })
   for (const { width, height } of VIEWPORTS) {
     await page.setViewportSize(isLandscape ? { width: height, height: width } : { width, height })
     for (const colorScheme of COLOR_SCHEMES) {
@@ -32,6 +34,7 @@ async function captureVariants(page, pathPrefix, { isLandscape = false }) {
     }
     for (const defect of await page.evaluate(listControlDefects)) defects.add(defect)
   }
+  await style.evaluate((element) => element.remove())
   await page.emulateMedia({ colorScheme: 'light' })
   await page.setViewportSize(initialViewport)
   return [...defects]
