@@ -20,6 +20,7 @@ from bongsu.errors import (
 from bongsu.health.router import router as health_router
 from bongsu.middleware import BodyLimitMiddleware
 from bongsu.realtime.hub import Hub
+from bongsu.receivers.report_queue import ReportQueue
 from bongsu.routers import ROUTERS
 from bongsu.settings import Settings
 
@@ -60,6 +61,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     app = create_api()
     app.state.context = context
     app.state.hub = hub = Hub(context)
+    app.state.report_queue = ReportQueue(context)
     app.add_middleware(BodyLimitMiddleware)
     if context.settings.cors_origins:
         app.add_middleware(

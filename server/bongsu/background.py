@@ -13,7 +13,7 @@ from bongsu.health.models import Component
 from bongsu.health.service import get_scheduler_last_run, is_scheduler_stalled, record_heartbeat
 from bongsu.jobs import URGENT_JOB_INTERVAL, URGENT_JOBS, Job, log_failure
 from bongsu.notifications.delivery import claim_due_deliveries, send_pushes
-from bongsu.notifications.outbox import OUTBOX_SIGNAL
+from bongsu.notifications.outbox import OUTBOX_TOPIC
 from bongsu.realtime.hub import Hub
 from bongsu.realtime.listener import run_listener
 
@@ -65,7 +65,7 @@ async def _deliver_on_signal(context: AppContext, hub: Hub) -> None:
                 # Not awaited, so that a slow webhook cannot delay the next alarm.
                 push_tasks.create_task(log_failure(send_pushes(context, http_session, pushes)))
 
-        with hub.signals.subscribe(OUTBOX_SIGNAL.target) as outbox_changed:
+        with hub.signals.subscribe(OUTBOX_TOPIC) as outbox_changed:
             while await outbox_changed.wait():
                 outbox_changed.clear()
                 await log_failure(start_attempts())

@@ -4,7 +4,7 @@ from contextlib import asynccontextmanager
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from bongsu.clock import Clock
-from bongsu.database import create_engine
+from bongsu.database import KEY_LOOKUP_PARAMETERS, create_engine
 from bongsu.settings import Settings
 
 
@@ -16,7 +16,9 @@ class AppContext:
         self.clock = clock
         self.engine = create_engine(settings.database_url, pool_size=8)
         # Reports and deliveries have their own pool, so that slow requests cannot delay an alarm.
-        self.alarm_engine = create_engine(settings.database_url, pool_size=4)
+        self.alarm_engine = create_engine(
+            settings.database_url, pool_size=5, **KEY_LOOKUP_PARAMETERS
+        )
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def close_connections(self) -> None:

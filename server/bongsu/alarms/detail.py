@@ -20,7 +20,7 @@ from bongsu.resets.models import ResetCommand
 from bongsu.resets.schemas import build_command_view
 from bongsu.settings import Settings
 from bongsu.sites.models import FloorPlan, Site
-from bongsu.sites.schemas import build_floor_plan_response
+from bongsu.sites.schemas import build_floor_plan_view
 
 
 async def build_alarm_detail(
@@ -39,7 +39,7 @@ async def build_alarm_detail(
     return AlarmDetail(
         **dict(AlarmView.model_validate(alarm)),
         site=AlarmSite.model_validate(site),
-        floor_plan=build_floor_plan_response(floor_plan, signer) if floor_plan else None,
+        floor_plan=build_floor_plan_view(floor_plan, signer) if floor_plan else None,
         checking_members=[
             CheckingMember(
                 user_id=entry.actor_id, name=entry.actor_name, started_at=entry.occurred_at

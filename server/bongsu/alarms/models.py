@@ -87,7 +87,9 @@ IS_OPEN = Alarm.status.op("IN", is_comparison=True)(literal_column("('active', '
 
 Index("uq_alarms_open", Alarm.zone_id, Alarm.type, unique=True, postgresql_where=IS_OPEN)
 Index("ix_alarms_open", Alarm.site_id, Alarm.type, postgresql_where=IS_OPEN)
-Index("ix_alarms_history", Alarm.site_id, Alarm.occurred_at, Alarm.id)
+# One index per combination of history filters, so that a page never scans for a rare value.
+for _filters in ((), (Alarm.type,), (Alarm.status,), (Alarm.type, Alarm.status)):
+    Index(None, Alarm.site_id, *_filters, Alarm.occurred_at, Alarm.id)
 Index(None, Alarm.confirmed_by, postgresql_where=Alarm.confirmed_by.is_not(None))
 Index(None, Alarm.escalation_due_at, postgresql_where=Alarm.escalation_due_at.is_not(None))
 

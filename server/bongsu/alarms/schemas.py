@@ -8,7 +8,7 @@ from bongsu.alarms.models import AlarmOutcome, AlarmStatus, AlarmType, TimelineE
 from bongsu.receivers.schemas import ZoneView
 from bongsu.resets.schemas import ResetCommandView
 from bongsu.schemas import ApiModel, CalendarDate, Text
-from bongsu.sites.schemas import FloorPlanResponse
+from bongsu.sites.schemas import FloorPlanView
 
 Note = Annotated[Text, Field(max_length=500)]
 
@@ -50,7 +50,7 @@ class CheckingMember(ApiModel):
 
 class AlarmDetail(AlarmView):
     site: AlarmSite
-    floor_plan: FloorPlanResponse | None
+    floor_plan: FloorPlanView | None
     checking_members: list[CheckingMember]
     recipient_count: int
     reached_count: int

@@ -27,7 +27,7 @@ from bongsu.errors import NotFoundError
 from bongsu.notifications.outbox import (
     build_alarm_notification,
     cancel_notifications,
-    enqueue_notification,
+    enqueue_notifications,
 )
 from bongsu.receivers.models import Receiver, ZoneState
 from bongsu.receivers.service import emit_receiver_state
@@ -161,7 +161,7 @@ async def _announce_real_fire(session: AsyncSession, alarm: Alarm, now: datetime
     alarm.escalation_due_at = max(now, alarm.occurred_at + ESCALATION_DELAY)
     site = AlarmSite.model_validate(await session.get_one(Site, alarm.site_id))
     notification = build_alarm_notification(AlarmView.model_validate(alarm), site)
-    await enqueue_notification(session, notification, now=now)
+    await enqueue_notifications(session, [notification], now=now)
 
 
 async def _record_outcome(

@@ -10,6 +10,7 @@ from typing import Any
 from uuid import UUID
 
 import aiohttp
+from pydantic_core import from_json
 from sqlalchemy import Row, text
 
 from bongsu.context import AppContext
@@ -30,7 +31,7 @@ WEBHOOK_TIMEOUT = aiohttp.ClientTimeout(total=8)
 # Evaluated before every attempt, so that cancellation, sign-out, muting and removal from the
 # site all take effect at once.
 SELECT_CONTENT_IF_DELIVERABLE = """
-    SELECT notifications.type, notifications.data, users.language
+    SELECT notifications.type, notifications.data::text, users.language
     FROM notifications, user_sessions, users
     WHERE notifications.id = delivery.notification_id AND notifications.expires_at > :now
       AND user_sessions.id = delivery.session_id AND user_sessions.expires_at > :now
@@ -115,10 +116,11 @@ async def claim_due_deliveries(context: AppContext) -> list[Push]:
             rows = (await connection.execute(CLAIM_DUE_DELIVERIES, parameters)).all()
             attempts = [row for row in rows if row.is_deliverable]
             messages = _build_messages(attempts)
-            await publish_messages(connection, *messages)
-        for attempt, message in zip(attempts, messages, strict=True):
+            await publish_messages(connection, *messages.values())
+        for attempt in attempts:
             if attempt.token:
-                body = {"token": attempt.token, "platform": attempt.platform, **message.payload}
+                payload = messages[attempt.notification_id, attempt.language].payload
+                body = {"token": attempt.token, "platform": attempt.platform, **payload}
                 pushes.append(Push(attempt.notification_id, attempt.session_id, body))
         if len(rows) < BATCH_SIZE:
             return pushes
@@ -152,18 +154,20 @@ async def list_unacknowledged_messages(context: AppContext, session_id: UUID) ->
         "created_after": now - NOTIFICATION_LIFETIME,
     }
     async with context.engine.begin() as connection:
-        return _build_messages((await connection.execute(SELECT_UNACKNOWLEDGED, parameters)).all())
+        rows = await connection.execute(SELECT_UNACKNOWLEDGED, parameters)
+    return list(_build_messages(rows.all()).values())
 
 
-def _build_messages(rows: Sequence[Row[Any]]) -> list[Message]:
-    payloads: dict[tuple[UUID, str], dict[str, Any]] = {}
-    messages = []
+def _build_messages(rows: Sequence[Row[Any]]) -> dict[tuple[UUID, str], Message]:
+    """Return one socket message per notification id and language."""
+    messages = {}
     for row in rows:
         key = (row.notification_id, row.language)
-        if key not in payloads:
-            view = render_notification(row.notification_id, row.type, row.data, row.language)
-            payloads[key] = view.model_dump(mode="json")
-        messages.append(Message("emit", str(row.session_id), "notification:new", payloads[key]))
+        if key not in messages:
+            data = from_json(row.data)
+            view = render_notification(row.notification_id, row.type, data, row.language)
+            messages[key] = Message("emit", [], "notification:new", view.model_dump(mode="json"))
+        messages[key].targets.append(str(row.session_id))
     return messages
 
 

@@ -17,8 +17,9 @@ from bongsu.realtime.messages import Message
 from bongsu.realtime.publish import publish_messages
 
 NOTIFICATION_LIFETIME = timedelta(hours=1)
+OUTBOX_TOPIC = "outbox"
 # Makes the API processes attempt the due deliveries.
-OUTBOX_SIGNAL = Message("signal", "outbox")
+OUTBOX_SIGNAL = Message("signal", [OUTBOX_TOPIC])
 
 # Common table expressions, so that report ingestion can embed them in its single write.
 ENQUEUE_NOTIFICATIONS_CTES = """
@@ -33,7 +34,7 @@ ENQUEUE_NOTIFICATIONS_CTES = """
         FROM new_notifications
         JOIN memberships USING (site_id)
         JOIN user_sessions USING (user_id)
-        WHERE site_id = :site_id AND notify_enabled AND user_sessions.expires_at > :now
+        WHERE notify_enabled AND user_sessions.expires_at > :now
     )
 """
 ENQUEUE_NOTIFICATIONS = text(f"WITH {ENQUEUE_NOTIFICATIONS_CTES} SELECT 1")
@@ -71,23 +72,21 @@ def build_alarm_notification(alarm: AlarmView, site: AlarmSite) -> SiteNotificat
 
 
 def build_enqueue_parameters(
-    site_id: UUID, notifications: Sequence[SiteNotification], now: datetime
+    notifications: Sequence[SiteNotification], now: datetime
 ) -> dict[str, object]:
     """Return the parameters of ENQUEUE_NOTIFICATIONS_CTES."""
     return {
-        "site_id": site_id,
         "notifications": to_json(notifications).decode(),
         "now": now,
         "expires_at": now + NOTIFICATION_LIFETIME,
     }
 
 
-async def enqueue_notification(
-    session: AsyncSession, notification: SiteNotification, *, now: datetime
+async def enqueue_notifications(
+    session: AsyncSession, notifications: Sequence[SiteNotification], *, now: datetime
 ) -> None:
     """Queue a delivery for every live session of the members who have notifications on."""
-    parameters = build_enqueue_parameters(notification.site_id, [notification], now)
-    await session.execute(ENQUEUE_NOTIFICATIONS, parameters)
+    await session.execute(ENQUEUE_NOTIFICATIONS, build_enqueue_parameters(notifications, now))
     await publish_messages(session, OUTBOX_SIGNAL)
 
 

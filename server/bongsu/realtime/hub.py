@@ -53,9 +53,10 @@ class Hub:
 
     async def dispatch_message(self, message: Message) -> None:
         if message.action == "emit":
-            await self._emit_event(message, self._rooms.get_clients(message.target))
+            await self._emit_event(message, self._rooms.get_clients(message.targets))
         elif message.action == "signal":
-            self.signals.wake_topic(message.target)
+            for topic in message.targets:
+                self.signals.wake_topic(topic)
         else:
             await self._change_access(message)
 
@@ -69,13 +70,13 @@ class Hub:
         # `server.emit` awaits a task per recipient, which costs several event loop iterations
         # for each message. Queueing the packet on the transports costs none.
         if clients:
-            packet = Packet(EVENT, [message.argument, message.payload]).encode()
+            packet = Packet(EVENT, [message.argument, message.payload], binary=False).encode()
             for client in clients:
                 await self.server.eio.send(client.transport_id, packet)
 
     async def _change_access(self, message: Message) -> None:
         self._access_version += 1
-        for client in self._rooms.get_clients(message.target):
+        for client in self._rooms.get_clients(message.targets):
             if message.action == "join":
                 self._rooms.add_client(client, message.argument)
             elif message.action == "leave":

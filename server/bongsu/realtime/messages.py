@@ -14,33 +14,35 @@ CHUNK_SIZE = 7900
 
 
 class Message(NamedTuple):
-    """`target` is the id of a site, user or session, which is also the name of its socket room.
+    """A socket room is named by the id of its site, user or session.
 
-    - emit: send the event `argument` with `payload` to the sockets in `target`.
-    - join, leave: move the sockets in `target` into or out of the room `argument`.
-    - disconnect: close the sockets in `target`.
-    - signal: wake the tasks that subscribe to the topic `target`.
+    - emit: send the event `argument` with `payload` to the sockets in the rooms `targets`.
+    - join, leave: move the sockets in the rooms `targets` into or out of the room `argument`.
+    - disconnect: close the sockets in the rooms `targets`.
+    - signal: wake the tasks that subscribe to the topics `targets`.
     """
 
     action: Literal["emit", "join", "leave", "disconnect", "signal"]
-    target: str
+    targets: list[str]
     argument: str = ""
     payload: Any = None
 
 
 def build_site_event(site_id: UUID, event_name: str, payload: ApiModel) -> Message:
-    return Message("emit", str(site_id), event_name, {"eventId": uuid4(), **payload.model_dump()})
+    return Message("emit", [str(site_id)], event_name, {"eventId": uuid4(), **payload.model_dump()})
 
 
-def encode_messages(messages: Sequence[Message]) -> list[str]:
-    """Split `messages` into NOTIFY payloads: `<batch id> <remaining chunk count> <JSON chunk>`.
+def encode_messages(messages: Sequence[Message]) -> str:
+    """Return one NOTIFY payload per line: `<batch id> <remaining chunk count> <JSON chunk>`.
 
     The header makes each payload unique; PostgreSQL drops duplicates within a transaction.
     """
     document = to_json(messages, ensure_ascii=True).decode()
     chunks = [document[start : start + CHUNK_SIZE] for start in range(0, len(document), CHUNK_SIZE)]
     batch_id = uuid4().hex
-    return [f"{batch_id} {len(chunks) - number} {chunk}" for number, chunk in enumerate(chunks, 1)]
+    return "\n".join(
+        f"{batch_id} {len(chunks) - number} {chunk}" for number, chunk in enumerate(chunks, 1)
+    )
 
 
 class MessageDecoder:

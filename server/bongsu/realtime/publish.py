@@ -8,9 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from bongsu.realtime.messages import CHANNEL, Message, build_site_event, encode_messages
 from bongsu.schemas import ApiModel
 
-NOTIFY = text(
-    f"SELECT count(pg_notify('{CHANNEL}', payload)) FROM unnest(CAST(:payloads AS text[])) payload"
-)
+# The payloads are lines of one string, because psycopg escapes the items of an array in Python.
+NOTIFY = text(f"""
+    SELECT count(pg_notify('{CHANNEL}', payload))
+    FROM unnest(string_to_array(:payloads, chr(10))) AS payload
+""")
 
 
 async def publish_messages(session: AsyncSession | AsyncConnection, *messages: Message) -> None:
@@ -25,12 +27,12 @@ async def emit_to_site(
 
 
 async def add_user_to_site(session: AsyncSession, user_id: UUID, site_id: UUID) -> None:
-    await publish_messages(session, Message("join", str(user_id), str(site_id)))
+    await publish_messages(session, Message("join", [str(user_id)], str(site_id)))
 
 
 async def remove_user_from_site(session: AsyncSession, user_id: UUID, site_id: UUID) -> None:
-    await publish_messages(session, Message("leave", str(user_id), str(site_id)))
+    await publish_messages(session, Message("leave", [str(user_id)], str(site_id)))
 
 
 async def close_session_sockets(session: AsyncSession, session_id: UUID) -> None:
-    await publish_messages(session, Message("disconnect", str(session_id)))
+    await publish_messages(session, Message("disconnect", [str(session_id)]))

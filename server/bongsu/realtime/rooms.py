@@ -25,8 +25,8 @@ class Rooms:
     def __init__(self) -> None:
         self._clients_by_room: dict[str, set[Client]] = {}
 
-    def get_clients(self, room_name: str) -> list[Client]:
-        return list(self._clients_by_room.get(room_name, ()))
+    def get_clients(self, room_names: list[str]) -> list[Client]:
+        return [client for name in room_names for client in self._clients_by_room.get(name, ())]
 
     def add_client(self, client: Client, room_name: str) -> None:
         client.room_names.add(room_name)

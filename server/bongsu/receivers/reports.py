@@ -84,12 +84,14 @@ class Report(ApiModel):
         Field(max_length=MAX_EVENT_COUNT),
     ]
 
-    def partition_events(self) -> tuple[list[Event], list[InvalidEvent]]:
-        events: list[Event | InvalidEvent] = list(self.events)
-        return (
-            [event for event in events if not isinstance(event, InvalidEvent)],
-            [event for event in events if isinstance(event, InvalidEvent)],
-        )
+    @property
+    def valid_events(self) -> list[Event]:
+        return [event for event in self.events if not isinstance(event, InvalidEvent)]
+
+    @property
+    def invalid_events(self) -> list[InvalidEvent]:
+        events: list[object] = [*self.events]
+        return [event for event in events if isinstance(event, InvalidEvent)]
 
 
 class ReportResult(ApiModel):

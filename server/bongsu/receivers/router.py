@@ -1,16 +1,14 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from bongsu.dependencies import Context
 from bongsu.receivers.dependencies import GatewayKeyHash
-from bongsu.receivers.ingestion import ingest_report
+from bongsu.receivers.report_queue import ReportQueue
 from bongsu.receivers.reports import Report, ReportResult
 
 router = APIRouter(tags=["receivers"])
 
 
 @router.post("/gateway/reports")
-async def submit_report(report: Report, key_hash: GatewayKeyHash, context: Context) -> ReportResult:
+async def submit_report(request: Request, report: Report, key_hash: GatewayKeyHash) -> ReportResult:
     """Apply the events in order, in one transaction. Every report is also a heartbeat."""
-    async with context.alarm_engine.begin() as connection:
-        now = context.clock.now()
-        return await ingest_report(connection, key_hash=key_hash, report=report, now=now)
+    report_queue: ReportQueue = request.app.state.report_queue
+    return await report_queue.submit_report(key_hash, report)

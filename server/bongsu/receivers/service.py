@@ -3,6 +3,7 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +11,8 @@ from bongsu.realtime.publish import emit_to_site
 from bongsu.receivers.models import Receiver, Zone, ZoneState
 from bongsu.receivers.schemas import ReceiverStateChange, ReceiverView, ZoneView
 from bongsu.receivers.state import build_state_column
+
+ZONE_LIST = TypeAdapter(list[ZoneView])
 
 
 def hash_gateway_key(key: str) -> str:
@@ -49,7 +52,8 @@ async def list_zones(session: AsyncSession, *, receiver_id: UUID) -> list[ZoneVi
         .where(~Zone.is_removed | Zone.state.in_([ZoneState.ALARM, ZoneState.FAULT]))
         .order_by(Zone.number)
     )
-    return [ZoneView.model_validate(row._asdict()) for row in rows]
+    keys = list(rows.keys())
+    return ZONE_LIST.validate_python([dict(zip(keys, row, strict=True)) for row in rows.all()])
 
 
 async def emit_receiver_state(session: AsyncSession, *, site_id: UUID, now: datetime) -> None:

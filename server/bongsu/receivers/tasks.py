@@ -7,16 +7,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bongsu.context import AppContext
 from bongsu.health.service import get_api_uptime
 from bongsu.notifications.models import NotificationType
-from bongsu.notifications.outbox import SiteNotification, enqueue_notification
+from bongsu.notifications.outbox import SiteNotification, enqueue_notifications
 from bongsu.notifications.schemas import SiteNotificationData
-from bongsu.realtime.publish import emit_to_site
+from bongsu.realtime.messages import build_site_event
+from bongsu.realtime.publish import publish_messages
 from bongsu.receivers.models import Receiver, ReceiverState
 from bongsu.receivers.schemas import ReceiverStateChange
 from bongsu.receivers.state import HEARTBEAT_TIMEOUT
 from bongsu.sites.models import Site
 
 # Small, because a recovering gateway's report waits for the batch that has locked its receiver.
-BATCH_SIZE = 50
+BATCH_SIZE = 200
 
 
 async def announce_outages(context: AppContext) -> None:
@@ -40,8 +41,8 @@ async def _announce_batch(session: AsyncSession, now: datetime) -> int:
         .limit(BATCH_SIZE)
         .with_for_update(of=Receiver, key_share=True, skip_locked=True)
     )
-    rows = result.all()
-    for receiver, site_name in rows:
+    notifications, messages = [], []
+    for receiver, site_name in result:
         notification = SiteNotification(
             id=uuid4(),
             type=NotificationType.RECEIVER_OFFLINE,
@@ -50,12 +51,15 @@ async def _announce_batch(session: AsyncSession, now: datetime) -> int:
             data=SiteNotificationData(site_id=receiver.site_id, site_name=site_name),
         )
         receiver.outage_notification_id = notification.id
-        await enqueue_notification(session, notification, now=now)
+        notifications.append(notification)
         state_change = ReceiverStateChange(
             site_id=receiver.site_id,
             receiver_id=receiver.id,
             state=ReceiverState.OFFLINE,
             last_heartbeat=receiver.last_heartbeat,
         )
-        await emit_to_site(session, receiver.site_id, "receiver:state", state_change)
-    return len(rows)
+        messages.append(build_site_event(receiver.site_id, "receiver:state", state_change))
+    if notifications:
+        await publish_messages(session, *messages)
+        await enqueue_notifications(session, notifications, now=now)
+    return len(notifications)

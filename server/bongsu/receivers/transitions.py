@@ -47,6 +47,7 @@ class AlarmChange:
 
 @dataclass(frozen=True)
 class PanelChanges:
+    panel: Panel
     zones: list[PanelZone]
     alarms: list[AlarmChange]
     receiver_state: ReceiverState
@@ -86,7 +87,7 @@ def compute_changes(panel: Panel, events: Sequence[ZoneStateEvent], now: datetim
             alarm_changes.append(AlarmChange(alarm, event.id))
 
     state = _compute_receiver_state(panel, zones.values(), list(open_alarms.values()))
-    return PanelChanges(list(changed_zones.values()), alarm_changes, state)
+    return PanelChanges(panel, list(changed_zones.values()), alarm_changes, state)
 
 
 def _is_cleared(alarm: AlarmView, previous_state: ZoneState | None, state: ZoneState) -> bool:

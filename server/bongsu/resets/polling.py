@@ -1,7 +1,6 @@
 """The gateway's long poll, which hands each command out at most once."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
 from datetime import datetime
 from uuid import UUID
 
@@ -31,23 +30,24 @@ async def wait_for_command(
     *,
     key_hash: str,
     wait_sec: float,
-    is_disconnected: Callable[[], Awaitable[bool]],
+    disconnection: asyncio.Future[None],
 ) -> GatewayCommand | None:
-    """No database connection is held between the reads."""
+    """Wait until `wait_sec` passes or `disconnection` is done, holding no database connection."""
     arrived_at = context.clock.now()
     deadline = asyncio.get_running_loop().time() + wait_sec
-    receiver_id, _ = await _read_poll_state(context, key_hash)
-    with signals.subscribe(str(receiver_id)) as command_requested:
+    with signals.subscribe(key_hash) as wakeup:
+        disconnection.add_done_callback(lambda _: wakeup.set())
         # An abandoned poll must not consume the command that its replacement is waiting for.
-        while not await is_disconnected():
-            command_requested.clear()
-            _, has_command = await _read_poll_state(context, key_hash)
+        while not disconnection.done():
+            wakeup.clear()
+            receiver_id, has_command = await _read_poll_state(context, key_hash)
             if has_command and (command := await _claim_command(context, receiver_id, arrived_at)):
                 return command
             try:
                 async with asyncio.timeout_at(deadline):
-                    await command_requested.wait()
-            except TimeoutError:
+                    await wakeup.wait()
+            # uvicorn cancels waiting requests when it shuts down. They get an empty response.
+            except (TimeoutError, asyncio.CancelledError):
                 break
     return None
 

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 from uuid import UUID
 
@@ -16,6 +17,11 @@ from bongsu.schemas import Page
 router = APIRouter(tags=["resets"])
 
 
+async def _wait_for_disconnection(request: Request) -> None:
+    while (await request.receive())["type"] != "http.disconnect":
+        pass
+
+
 @router.get("/gateway/commands")
 async def poll_commands(
     request: Request,
@@ -24,13 +30,17 @@ async def poll_commands(
     wait_sec: Annotated[float, Query(alias="waitSec", ge=0, le=60)] = 0,
 ) -> Page[GatewayCommand]:
     """Wait up to `waitSec` for a pending command, and move it to `sent`."""
-    command = await wait_for_command(
-        context,
-        request.app.state.hub.signals,
-        key_hash=key_hash,
-        wait_sec=wait_sec,
-        is_disconnected=request.is_disconnected,
-    )
+    disconnection = asyncio.create_task(_wait_for_disconnection(request))
+    try:
+        command = await wait_for_command(
+            context,
+            request.app.state.hub.signals,
+            key_hash=key_hash,
+            wait_sec=wait_sec,
+            disconnection=disconnection,
+        )
+    finally:
+        disconnection.cancel()
     return Page[GatewayCommand](items=[command] if command else [])
 
 

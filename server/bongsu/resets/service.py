@@ -68,7 +68,8 @@ async def request_reset(
     await session.flush()
     await record_on_timelines(session, command, alarms, TimelineEntryType.RESET_REQUESTED, now)
     await emit_command_state(session, command)
-    await publish_messages(session, Message("signal", str(receiver.id)))
+    if receiver.gateway_key_hash:
+        await publish_messages(session, Message("signal", [receiver.gateway_key_hash]))
     return command
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from bongsu.notifications.delivery import deliver_due_notifications
-from bongsu.notifications.outbox import OUTBOX_SIGNAL
+from bongsu.notifications.outbox import OUTBOX_TOPIC
 
 
 @pytest.fixture
@@ -13,7 +13,7 @@ def deliver_after(app, context, webhook, monkeypatch):
     signals = app.state.hub.signals
     wake_topic = signals.wake_topic
     monkeypatch.setattr(
-        signals, "wake_topic", lambda topic: topic == OUTBOX_SIGNAL.target or wake_topic(topic)
+        signals, "wake_topic", lambda topic: topic == OUTBOX_TOPIC or wake_topic(topic)
     )
 
     async def deliver(**duration):

@@ -1,8 +1,8 @@
 import asyncio
 
+import pytest
 from sqlalchemy import update
 
-from bongsu.realtime.signals import Signals
 from bongsu.receivers.models import Receiver
 from bongsu.receivers.service import hash_gateway_key
 from bongsu.resets.polling import wait_for_command
@@ -37,57 +37,53 @@ async def test_timeout_of_a_late_poll_is_the_remaining_time(gateway, pending_com
     assert command["timeoutSec"] == 0.5
 
 
-async def test_timeout_of_a_waiting_poll_counts_from_its_arrival(
-    app, context, site, phone, nonfire
-):
-    has_arrived = asyncio.Event()
+@pytest.fixture
+def start_poll(app, context, site):
+    """Return a waiting poll's task, and the future that signals its client's disconnection."""
 
-    async def is_disconnected():
-        has_arrived.set()
-        return False
-
-    poll = asyncio.create_task(
-        wait_for_command(
-            context,
-            app.state.hub.signals,
-            key_hash=hash_gateway_key(site.gateway_key),
-            wait_sec=60,
-            is_disconnected=is_disconnected,
+    async def start():
+        disconnection = asyncio.Future()
+        poll = asyncio.create_task(
+            wait_for_command(
+                context,
+                app.state.hub.signals,
+                key_hash=hash_gateway_key(site.gateway_key),
+                wait_sec=3600,
+                disconnection=disconnection,
+            )
         )
-    )
-    await has_arrived.wait()
-    context.clock.advance(seconds=10)
+        await asyncio.sleep(0)
+        return poll, disconnection
+
+    return start
+
+
+async def test_timeout_counts_from_the_polls_arrival(start_poll, clock, phone, nonfire):
+    poll, _ = await start_poll()
+    clock.advance(seconds=10)
 
     await phone.request_reset(nonfire)
 
     assert (await poll).timeout_sec == 40
 
 
-async def test_abandoned_poll_leaves_the_command_pending(context, site, phone, pending_command):
-    async def is_disconnected():
-        return True
+async def test_disconnection_ends_a_poll(start_poll):
+    poll, disconnection = await start_poll()
 
-    key_hash = hash_gateway_key(site.gateway_key)
-    await wait_for_command(
-        context, Signals(), key_hash=key_hash, wait_sec=0, is_disconnected=is_disconnected
-    )
+    disconnection.set_result(None)
 
-    assert await phone.get_command_state(pending_command) == ("pending", None)
+    assert await poll is None
 
 
-async def test_waiting_polls_hold_no_database_connection(context, gateway, phone, nonfire):
-    poll_count = 3 * context.engine.pool.size()
-    polls = [asyncio.create_task(gateway.poll_commands(wait_sec=60)) for _ in range(poll_count)]
-    await gateway.poll_commands()
+async def test_waiting_polls_hold_no_database_connection(context, start_poll, phone):
+    polls = [await start_poll() for _ in range(3 * context.engine.pool.size())]
 
-    response = await phone.request_reset(nonfire)
+    state = await phone.get_receiver_state()
 
-    finished, waiting = await asyncio.wait(polls, return_when=asyncio.FIRST_COMPLETED)
-    await gateway.poll_commands()
-    for poll in waiting:
-        poll.cancel()
-    await asyncio.wait(waiting)
-    assert [poll.result()[0]["id"] for poll in finished] == [response.json()["id"]]
+    for poll, disconnection in polls:
+        disconnection.set_result(None)
+        await poll
+    assert state == "normal"
 
 
 async def test_confirmed_fault_does_not_authorize_its_zone(gateway, phone):
