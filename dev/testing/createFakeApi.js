@@ -36,12 +36,12 @@ export function createFakeApi(initialHandlers) {
       return createErrorResponse(404, 'not_found')
     }
 
-    const text = await request.text()
+    const isJson = request.headers.get('Content-Type') === 'application/json'
     const received = {
       route,
       pathname,
       query: Object.fromEntries(searchParams),
-      body: text ? JSON.parse(text) : undefined
+      body: isJson ? JSON.parse(await request.text()) : undefined
     }
     requests.push(received)
 

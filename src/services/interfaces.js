@@ -12,6 +12,8 @@
  * @property {Billing} [billing] Absent from a release, because nothing is sold.
  * @property {import('react').ComponentType} SkeletonPlaceholder
  * @property {import('react').ComponentType} WebView
+ * @property {import('./inspectionInterfaces').PhotoService} photos
+ * @property {import('react').ComponentType<import('./inspectionInterfaces').DatePickerProps>} DatePicker
  */
 
 /**

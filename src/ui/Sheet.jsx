@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { Keyboard, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -21,6 +22,13 @@ export function Sheet({ isVisible, onClose, title, subtitle, footer, children, .
   const frame = useSafeAreaFrame()
   const isFocused = useIsFocused()
   const isMotionReduced = useReducedMotion()
+  const scrollViewRef = useRef(null)
+
+  // The keyboard shortens the sheet, whose text field is its last child.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd())
+    return () => subscription.remove()
+  }, [])
 
   return (
     <Modal
@@ -52,6 +60,7 @@ export function Sheet({ isVisible, onClose, title, subtitle, footer, children, .
             <IconButton icon="close" color="onSurfaceVariant" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

@@ -5,6 +5,7 @@ import { isNonFire, isOpenAlarm } from '../../tools/alarms'
 export function getAlarmActions(alarm, membership) {
   return {
     hasConfirm: !alarm.outcome && (alarm.status === 'active' || alarm.status === 'cleared'),
+    hasCall: isOpenAlarm(alarm) && alarm.outcome === 'real_fire',
     hasCorrection: isOpenAlarm(alarm) && isNonFire(alarm),
     hasReset: isOpenAlarm(alarm) && Boolean(membership?.canReset)
   }

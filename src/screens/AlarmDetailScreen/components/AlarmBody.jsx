@@ -5,12 +5,12 @@ import { View } from 'react-native'
 import { useStyles } from '../../../styles'
 import { isOpenAlarm } from '../../../tools/alarms'
 import { useDateFormat } from '../../../tools/useDateFormat'
-import { ListGroup, ListRow, Notice, SectionHeader } from '../../../ui'
+import { Button, ListGroup, ListRow, Notice, SectionHeader } from '../../../ui'
 import { AlarmRow } from '../../components/AlarmRow'
 import { ScreenScrollView } from '../../components/ScreenScrollView'
 import { AlarmHeader } from './AlarmHeader'
 import { DangerCues } from './DangerCues'
-import { EmergencyActions } from './EmergencyActions'
+import { EmergencyCallButton } from './EmergencyCallButton'
 import { LocationCard } from './LocationCard'
 import { ResponseSummary } from './ResponseSummary'
 
@@ -35,7 +35,16 @@ export function AlarmBody({ alarm, receiver, otherAlarms }) {
         )}
         <ResponseSummary alarm={alarm} />
         <LocationCard alarm={alarm} otherAlarms={otherAlarms} />
-        <EmergencyActions siteId={alarm.siteId} />
+        <View style={styles.actions}>
+          <Button
+            variant="surface"
+            icon="cctv"
+            label={t('alarm.openCamera')}
+            onPress={() => navigation.navigate('LiveCamera', { siteId: alarm.siteId })}
+            style={styles.action}
+          />
+          <EmergencyCallButton variant="surface" color="fire" style={styles.action} />
+        </View>
         <ListGroup>
           <ListRow
             icon="map-marker-outline"
@@ -89,5 +98,7 @@ export function AlarmBody({ alarm, receiver, otherAlarms }) {
 
 const createStyles = ({ spacing }) => ({
   content: { padding: 0, paddingTop: 0 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1 },
   cards: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }
 })

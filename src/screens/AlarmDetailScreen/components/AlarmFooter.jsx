@@ -9,6 +9,7 @@ import { useStyles } from '../../../styles'
 import { Button, Text } from '../../../ui'
 import { ErrorNotice } from '../../components/ErrorNotice'
 import { predictResetRefusal } from '../alarmActions'
+import { EmergencyCallButton } from './EmergencyCallButton'
 
 export function AlarmFooter({ alarm, receiver, otherAlarms, actions, onOpen }) {
   const { t } = useTranslation()
@@ -45,6 +46,7 @@ export function AlarmFooter({ alarm, receiver, otherAlarms, actions, onOpen }) {
           />
         </View>
       )}
+      {actions.hasCall && <EmergencyCallButton variant="fireFill" />}
       {actions.hasCorrection && (
         <Button
           variant="danger"
@@ -57,7 +59,8 @@ export function AlarmFooter({ alarm, receiver, otherAlarms, actions, onOpen }) {
       )}
       {actions.hasReset && (
         <Button
-          isCompact={Boolean(refusal)}
+          variant={actions.hasCall ? 'tonal' : 'primary'}
+          isCompact={actions.hasCall || Boolean(refusal)}
           icon={refusal ? 'lock-outline' : 'restore'}
           label={t('reset.open')}
           disabled={Boolean(refusal)}

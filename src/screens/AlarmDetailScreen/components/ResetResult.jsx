@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
 import { useIsOnline } from '../../../api/useConnection'
 import { Badge, ListRow, Notice } from '../../../ui'
@@ -19,6 +20,7 @@ export function ResetResult({ hasSucceeded, failureReason, receiver }) {
       )}
       {isOnline && receiver && (
         <ListRow
+          style={styles.receiverRow}
           title={t('reset.receiverNow')}
           trailing={
             <Badge
@@ -31,3 +33,7 @@ export function ResetResult({ hasSucceeded, failureReason, receiver }) {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  receiverRow: { minHeight: 0, paddingHorizontal: 4, paddingVertical: 4 }
+})

@@ -18,13 +18,17 @@ export function ResponseSummary({ alarm }) {
   if (status === 'active' && checkingMembers.length === 0) return null
 
   function describeConfirmation() {
-    const lines = [
-      joinParts(t('alarm.confirmedBy', { name: alarm.confirmedByName }), formatDateTime(alarm.confirmedAt)),
-      alarm.note,
-      alarm.correctedAt &&
-        joinParts(t('alarm.correctedBy', { name: alarm.correctedByName }), formatDateTime(alarm.correctedAt))
-    ]
-    return lines.filter(Boolean).join('\n')
+    if (alarm.correctedAt) {
+      return joinParts(
+        t('alarm.correctedBy', { name: alarm.correctedByName }),
+        formatDateTime(alarm.correctedAt)
+      )
+    }
+    const author = joinParts(
+      t('alarm.confirmedBy', { name: alarm.confirmedByName }),
+      formatDateTime(alarm.confirmedAt)
+    )
+    return alarm.note ? `${author}\n${alarm.note}` : author
   }
 
   return (
