@@ -1,3 +1,7 @@
+import { createSocketPushService } from '../createSocketPushService'
+import { createNotifeeNotifier } from './notifeeNotifier'
+
 export function createNotificationServices() {
-  return {}
+  const notifier = createNotifeeNotifier()
+  return { notifier, push: createSocketPushService(notifier) }
 }

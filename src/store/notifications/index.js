@@ -1,2 +1,1 @@
-export const reducer = (state = {}) => state
-export const persistedKeys = []
+export * from './notificationsSlice'

@@ -1,0 +1,1 @@
+export { AlertCheckScreen } from './AlertCheckScreen'
