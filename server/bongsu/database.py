@@ -65,8 +65,10 @@ def build_engine_url(database_url: str) -> URL:
 def create_engine(database_url: str, *, pool_size: int, **parameters: str) -> AsyncEngine:
     """`parameters` are PostgreSQL settings for every connection of the pool."""
     options = [f"-c {name}={value}" for name, value in (SESSION_PARAMETERS | parameters).items()]
+    url = build_engine_url(database_url)
+    options += url.normalized_query.get("options", ())
     return create_async_engine(
-        build_engine_url(database_url),
+        url,
         connect_args={"options": " ".join(options)},
         pool_size=pool_size,
         max_overflow=0,

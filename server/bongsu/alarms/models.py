@@ -85,8 +85,14 @@ class Alarm(Base):
 # Literals instead of parameters, so that a prepared statement can use the partial indexes.
 IS_OPEN = Alarm.status.op("IN", is_comparison=True)(literal_column("('active', 'confirmed')"))
 
-Index("uq_alarms_open", Alarm.zone_id, Alarm.type, unique=True, postgresql_where=IS_OPEN)
-Index("ix_alarms_open", Alarm.site_id, Alarm.type, postgresql_where=IS_OPEN)
+Index(
+    "uq_alarms_open",
+    Alarm.site_id,
+    Alarm.type,
+    Alarm.zone_id,
+    unique=True,
+    postgresql_where=IS_OPEN,
+)
 # One index per combination of history filters, so that a page never scans for a rare value.
 for _filters in ((), (Alarm.type,), (Alarm.status,), (Alarm.type, Alarm.status)):
     Index(None, Alarm.site_id, *_filters, Alarm.occurred_at, Alarm.id)

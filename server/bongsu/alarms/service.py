@@ -127,7 +127,8 @@ async def close_alarm(
         raise AlarmNotOpenError
     alarm.status = AlarmStatus.CLEARED
     alarm.closed_at = now
-    if not await session.scalar(select(exists().where(Alarm.zone_id == alarm.zone_id, IS_OPEN))):
+    is_in_zone = (Alarm.site_id == alarm.site_id) & (Alarm.zone_id == alarm.zone_id)
+    if not await session.scalar(select(exists().where(is_in_zone, IS_OPEN))):
         alarm.zone.state = ZoneState.NORMAL
     session.add(
         TimelineEntry(

@@ -44,6 +44,7 @@ SELECT_CONTENT_IF_DELIVERABLE = """
 """
 
 # A fire repeats until it is acknowledged. Any other type repeats until its push is accepted.
+# The rows are updated by an upsert, which uses the primary key whatever the table statistics say.
 CLAIM_DUE_DELIVERIES = text(f"""
     WITH due AS (
         SELECT * FROM deliveries
@@ -51,23 +52,31 @@ CLAIM_DUE_DELIVERIES = text(f"""
         ORDER BY attempt_count, next_attempt_at
         LIMIT {BATCH_SIZE}
         FOR UPDATE SKIP LOCKED
-    ), attempt AS (
-        SELECT delivery.notification_id, delivery.session_id, content.*, token, platform,
-               content.type IS NOT NULL AS is_deliverable
+    ), attempts AS (
+        SELECT delivery.*, content.*, token, platform, content.type IS NOT NULL AS is_deliverable
         FROM due AS delivery
         LEFT JOIN LATERAL ({SELECT_CONTENT_IF_DELIVERABLE}) AS content ON true
         LEFT JOIN push_tokens
             ON push_tokens.session_id = delivery.session_id AND :is_push_configured
+    ), rescheduled AS (
+        INSERT INTO deliveries (
+            notification_id, session_id, user_id, created_at,
+            attempt_count, next_attempt_at, sent_at
+        )
+        SELECT
+            notification_id, session_id, user_id, created_at,
+            attempt_count + is_deliverable::int,
+            CASE WHEN is_deliverable AND (type = 'fire' OR token IS NOT NULL)
+                THEN :now + least(:first_delay * 2 ^ least(attempt_count, 10), :max_delay) END,
+            coalesce(sent_at, CASE WHEN is_deliverable AND token IS NULL THEN :now END)
+        FROM attempts
+        ON CONFLICT (notification_id, session_id) DO UPDATE SET
+            attempt_count = excluded.attempt_count,
+            next_attempt_at = excluded.next_attempt_at,
+            sent_at = excluded.sent_at
     )
-    UPDATE deliveries SET
-        attempt_count = attempt_count + is_deliverable::int,
-        next_attempt_at = CASE WHEN is_deliverable AND (type = 'fire' OR token IS NOT NULL)
-            THEN :now + least(:first_delay * 2 ^ least(attempt_count, 10), :max_delay) END,
-        sent_at = coalesce(sent_at, CASE WHEN is_deliverable AND token IS NULL THEN :now END)
-    FROM attempt
-    WHERE deliveries.notification_id = attempt.notification_id
-      AND deliveries.session_id = attempt.session_id
-    RETURNING attempt.*
+    SELECT notification_id, session_id, is_deliverable, type, data, language, token, platform
+    FROM attempts
 """)
 
 MARK_PUSHES_ACCEPTED = text("""

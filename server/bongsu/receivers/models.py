@@ -55,7 +55,7 @@ class Zone(Base):
     x: Mapped[float | None]
     y: Mapped[float | None]
     state: Mapped[ZoneState] = mapped_column(default=ZoneState.NORMAL)
-    # When a remote reset last closed a fire alarm in this zone.
+    # When the panel was last reset remotely with a fire alarm in this zone.
     last_reset_at: Mapped[datetime | None]
     # The zone is absent from the site's current zone list. It still raises alarms.
     is_removed: Mapped[bool] = mapped_column(default=False, server_default=false())

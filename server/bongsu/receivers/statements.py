@@ -22,7 +22,7 @@ _RECORD_REPORTS = """
         FROM previous WHERE receivers.id = previous.id
     ), cancelled_outage_notifications AS (
         UPDATE notifications SET expires_at = least(expires_at, :now)
-        FROM previous WHERE notifications.id = outage_notification_id
+        WHERE id = ANY(ARRAY(SELECT outage_notification_id FROM previous))
     ), new_events AS (
         INSERT INTO gateway_events (receiver_id, id)
         SELECT id, unnest(event_ids) FROM previous
@@ -43,15 +43,16 @@ LOAD_PANELS = text("""
         WITH reported AS (
             SELECT * FROM zones
             WHERE receiver_id = panel.receiver_id AND number = ANY(panel.zone_numbers)
+        ), open_alarms AS NOT MATERIALIZED (
+            SELECT *, coalesce(correction_notification_id, id) AS notification_id
+            FROM alarms WHERE site_id = panel.site_id AND status IN ('active', 'confirmed')
         ), reported_alarms AS (
-            SELECT alarms.*, reported AS zone,
-                   coalesce(correction_notification_id, alarms.id) AS notification_id
-            FROM reported JOIN alarms ON zone_id = reported.id
-            WHERE status IN ('active', 'confirmed')
+            SELECT alarm.*, reported AS zone FROM reported, LATERAL (
+                SELECT * FROM open_alarms
+                WHERE type IN ('fire', 'fault') AND zone_id = reported.id LIMIT 2
+            ) AS alarm
         ), other_alarms AS NOT MATERIALIZED (
-            SELECT type FROM alarms
-            WHERE site_id = panel.site_id AND status IN ('active', 'confirmed')
-              AND zone_id NOT IN (SELECT id FROM reported)
+            SELECT type FROM open_alarms WHERE zone_id NOT IN (SELECT id FROM reported)
         ), other_disabled_zones AS (
             SELECT FROM zones
             WHERE receiver_id = panel.receiver_id AND state = 'disabled' AND NOT is_removed

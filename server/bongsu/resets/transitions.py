@@ -4,16 +4,27 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bongsu.alarms.events import emit_alarm_updates
-from bongsu.alarms.models import Alarm, AlarmStatus, AlarmType, TimelineEntry, TimelineEntryType
+from bongsu.alarms.models import (
+    IS_OPEN,
+    Alarm,
+    AlarmStatus,
+    AlarmType,
+    TimelineEntry,
+    TimelineEntryType,
+)
 from bongsu.notifications.outbox import cancel_notifications
 from bongsu.realtime.publish import emit_to_site
+from bongsu.receivers.models import Zone
 from bongsu.receivers.reports import ResetResultEvent
 from bongsu.resets.models import IS_UNFINISHED, ResetCommand, ResetState
 from bongsu.resets.schemas import TIMEOUT_REASON, ResetCommandView
+
+# The gateway reset the panel, and a fire input was still or again active afterwards.
+STILL_ACTIVE_REASON = "alarm_still_active"
 
 
 async def emit_command_state(session: AsyncSession, command: ResetCommand) -> None:
@@ -94,6 +105,8 @@ async def apply_reset_result(
     session: AsyncSession, command: ResetCommand, event: ResetResultEvent, now: datetime
 ) -> None:
     await expire_if_overdue(session, command, now)
+    if event.succeeded or event.failure_reason == STILL_ACTIVE_REASON:
+        await _record_zone_resets(session, command, event.get_plausible_time(now))
     if event.succeeded:
         # A late success leaves the command failed, but the panel was reset all the same.
         await _mark_alarms_reset(session, command, event, now)
@@ -103,6 +116,28 @@ async def apply_reset_result(
     elif command.is_unfinished:
         reason = event.failure_reason or "unknown"
         await fail_command(session, command, reason=reason, now=now, gateway_event_id=event.id)
+
+
+async def _record_zone_resets(
+    session: AsyncSession, command: ResetCommand, reset_at: datetime
+) -> None:
+    """Store the time that the next fire alarm of each zone reports as `previousResetAt`."""
+    zone_ids = await session.scalars(
+        update(Zone)
+        .where(Zone.receiver_id == command.receiver_id)
+        .where(Zone.number.in_(command.confirmed_zone_numbers))
+        .values(last_reset_at=reset_at)
+        .returning(Zone.id)
+    )
+    # A zone that alarms again at once is reported before the result of the reset.
+    realarms = await session.scalars(
+        select(Alarm)
+        .where(Alarm.site_id == command.site_id, Alarm.type == AlarmType.FIRE, IS_OPEN)
+        .where(Alarm.zone_id.in_(zone_ids.all()), Alarm.id.not_in(command.confirmed_alarm_ids))
+    )
+    for alarm in realarms:
+        alarm.previous_reset_at = min(reset_at, alarm.occurred_at)
+        await emit_alarm_updates(session, alarm)
 
 
 async def _mark_alarms_reset(
@@ -115,8 +150,6 @@ async def _mark_alarms_reset(
             alarm.status = AlarmStatus.RESET
             alarm.reset_by_name = command.requested_by_name
             alarm.closed_at = alarm.closed_at or reset_at
-        if alarm.type == AlarmType.FIRE:
-            alarm.zone.last_reset_at = reset_at
     await cancel_notifications(session, command.confirmed_notification_ids, now=now)
     await record_on_timelines(
         session, command, alarms, TimelineEntryType.RESET_SUCCEEDED, now, event.id

@@ -134,12 +134,6 @@ def upgrade() -> None:
         ["escalation_due_at"],
         postgresql_where=sa.text("escalation_due_at IS NOT NULL"),
     )
-    op.create_index(
-        "ix_alarms_open",
-        "alarms",
-        ["site_id", "type"],
-        postgresql_where=sa.text("status IN ('active', 'confirmed')"),
-    )
     op.create_index("ix_alarms_site_id_occurred_at_id", "alarms", ["site_id", "occurred_at", "id"])
     op.create_index(
         "ix_alarms_site_id_status_occurred_at_id",
@@ -157,7 +151,7 @@ def upgrade() -> None:
     op.create_index(
         "uq_alarms_open",
         "alarms",
-        ["zone_id", "type"],
+        ["site_id", "type", "zone_id"],
         unique=True,
         postgresql_where=sa.text("status IN ('active', 'confirmed')"),
     )

@@ -59,6 +59,19 @@ async def test_alarm_within_10_minutes_names_the_previous_reset(
     assert datetime.fromisoformat((await phone.get_open_alarm(3))["previousResetAt"]) == reset_at
 
 
+@pytest.mark.parametrize(
+    "result", [{"succeeded": True}, {"succeeded": False, "failureReason": "alarm_still_active"}]
+)
+async def test_alarm_reported_before_the_result_names_the_reset(
+    gateway, phone, sent_command, clock, result
+):
+    await gateway.report_zone(3, "normal", "alarm")
+
+    await gateway.report_result(sent_command, **result)
+
+    assert datetime.fromisoformat((await phone.get_open_alarm(3))["previousResetAt"]) == clock.now()
+
+
 @pytest.mark.parametrize(("zone_number", "delay_sec"), [(3, 601), (4, 1)])
 async def test_unrelated_alarm_names_no_previous_reset(
     gateway, phone, sent_command, clock, zone_number, delay_sec
