@@ -16,6 +16,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from bongsu.errors import InvalidRequestError
 from bongsu.schemas import MAX_INT32, Text
 
+PAGE_SIZE = 30
+
 Model = TypeVar("Model")
 Keys = Sequence[InstrumentedAttribute[Any]]
 
@@ -46,21 +48,27 @@ def _decode_cursor(cursor: str, keys: Keys) -> tuple[Any, ...]:
         raise InvalidRequestError("cursor", "Value is not a nextCursor of this list") from None
 
 
+def limit_to_page(
+    statement: Select[Model], keys: Keys, cursor: str | None, page_size: int = PAGE_SIZE
+) -> Select[Model]:
+    """Select the page after `cursor`, and one more row, which shows that a next page exists."""
+    if cursor:
+        statement = statement.where(tuple_(*keys) < _decode_cursor(cursor, keys))
+    return statement.order_by(*(key.desc() for key in keys)).limit(page_size + 1)
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[Model],
     *,
     keys: Keys,
     cursor: str | None,
-    page_size: int = 30,
+    page_size: int = PAGE_SIZE,
 ) -> tuple[list[Model], str | None]:
     """Return the rows after `cursor` in descending `keys` order, and the next page's cursor.
 
     `keys` must be unique in combination, so the last one is usually the primary key.
     """
-    if cursor:
-        statement = statement.where(tuple_(*keys) < _decode_cursor(cursor, keys))
-    statement = statement.order_by(*(key.desc() for key in keys)).limit(page_size + 1)
-    rows = list(await session.scalars(statement))
+    rows = list(await session.scalars(limit_to_page(statement, keys, cursor, page_size)))
     page = rows[:page_size]
     return page, _encode_cursor(page[-1], keys) if len(rows) > page_size else None

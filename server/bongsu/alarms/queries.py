@@ -3,13 +3,13 @@ from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, and_, case, false, func, or_, select
+from sqlalchemy import ColumnElement, case, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bongsu.alarms.models import IS_OPEN, Alarm, AlarmOutcome, AlarmStatus, AlarmType
 from bongsu.alarms.schemas import AlarmFilters, AlarmListQuery, AlarmView
 from bongsu.errors import NotFoundError
-from bongsu.pagination import fetch_page
+from bongsu.pagination import fetch_page, limit_to_page
 from bongsu.schemas import Page
 from bongsu.sites.models import Membership, Site
 
@@ -92,12 +92,18 @@ async def list_alarms(
     sites = (await session.scalars(site_statement)).all()
     if query.site_id and not sites:
         raise NotFoundError
-    condition = or_(false(), *(and_(*build_history_conditions(site, query)) for site in sites))
-    alarms, next_cursor = await fetch_page(
-        session,
-        select(Alarm).where(condition),
-        keys=(Alarm.occurred_at, Alarm.id),
-        cursor=query.cursor,
-    )
+    if not sites:
+        return Page[AlarmView](items=[])
+
+    # A page is taken from each site's index, and the pages are merged.
+    keys = (Alarm.occurred_at, Alarm.id)
+    site_pages = [
+        limit_to_page(
+            select(Alarm.id).where(*build_history_conditions(site, query)), keys, query.cursor
+        )
+        for site in sites
+    ]
+    statement = select(Alarm).where(Alarm.id.in_(union_all(*site_pages)))
+    alarms, next_cursor = await fetch_page(session, statement, keys=keys, cursor=query.cursor)
     items = [AlarmView.model_validate(alarm) for alarm in alarms]
     return Page[AlarmView](items=items, next_cursor=next_cursor)

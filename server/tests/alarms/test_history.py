@@ -62,6 +62,20 @@ async def test_history_without_a_site_id_has_only_joined_sites(factory, site, ph
     assert [alarm["id"] for alarm in page["items"]] == [str(expected.id)]
 
 
+async def test_pages_merge_the_users_sites(factory, site, phone, clock):
+    other_site = await factory.create_site()
+    await factory.create_member(other_site, user=phone.user)
+    expected_ids = []
+    for alarm_site in [site] * 32 + [other_site, site] * 5:
+        clock.advance(seconds=1)
+        expected_ids.insert(0, str((await factory.create_alarm(alarm_site, status="cleared")).id))
+
+    first = await phone.get_json("/alarms")
+    second = await phone.get_json("/alarms", cursor=first["nextCursor"])
+
+    assert [alarm["id"] for alarm in first["items"] + second["items"]] == expected_ids
+
+
 async def test_user_without_sites_has_an_empty_history(client, factory, fire):
     response = await client.get("/alarms", headers=(await factory.create_user()).headers)
 
