@@ -34,6 +34,7 @@ class MailSink:
     def __init__(self) -> None:
         self.messages: deque[Message] = deque(maxlen=MAX_MESSAGE_COUNT)
         self.is_failing = False
+        self.refusal_count = 0
 
     def add_message(self, *, recipient: str, subject: str, text: str) -> None:
         login_code = LOGIN_CODE_PATTERN.search(text)
@@ -49,6 +50,7 @@ class MailSink:
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         if self.is_failing:
+            self.refusal_count += 1
             return "451 The mail sink is set to fail"
         assert envelope.original_content is not None
         parsed = email.message_from_bytes(envelope.original_content, policy=email.policy.default)

@@ -15,6 +15,7 @@ from dev.fake_gateway.client import JsonObject
 from dev.fake_gateway.gateway import FakeGateway, ResetBehavior
 from dev.pages import STATIC_DIRECTORY, create_page_app
 from dev.seed.seeder import SeededSite
+from dev.stack.network import create_http_client
 
 # The player page comes from the API's origin and reads the frames with fetch.
 STREAM_HEADERS = {"Access-Control-Allow-Origin": "*"}
@@ -33,10 +34,7 @@ class GatewayPool:
 
 @asynccontextmanager
 async def open_gateway_pool(api_url: str) -> AsyncIterator[GatewayPool]:
-    limits = httpx.Limits(max_connections=None, keepalive_expiry=2)
-    async with httpx.AsyncClient(
-        base_url=api_url, timeout=15, limits=limits, trust_env=False
-    ) as http_client:
+    async with create_http_client(api_url) as http_client:
         pool = GatewayPool(http_client)
         try:
             yield pool

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from bongsu.receivers.state import HEARTBEAT_TIMEOUT
 from bongsu.receivers.transitions import PanelZone
 from bongsu.schemas import Language
-from bongsu.sites.schemas import FloorPlanResponse, SiteView
+from bongsu.sites.schemas import FloorPlanView, SiteView
 from dev.fake_server.site import SiteState
 from dev.fake_server.store import MemoryStore
 from dev.seed.building import Building, Floor
@@ -66,10 +66,10 @@ class MemorySeeder:
         state.last_heartbeat = self._store.clock.now() - 2 * HEARTBEAT_TIMEOUT
         await self._store.emit_receiver_state(state)
 
-    def _add_floor_plan(self, floor: Floor) -> FloorPlanResponse:
+    def _add_floor_plan(self, floor: Floor) -> FloorPlanView:
         name = get_plan_file_name(floor)
         content = self._store.files_by_name.get(name) or draw_floor_plan(floor)
-        return FloorPlanResponse(
+        return FloorPlanView(
             id=uuid4(),
             floor=floor.name,
             image_url=self._store.add_file(name, content),

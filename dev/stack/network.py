@@ -1,10 +1,11 @@
-"""Ports, and HTTP servers that run inside this process."""
+"""Ports, HTTP clients, and HTTP servers that run inside this process."""
 
 import asyncio
 import socket
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
+import httpx
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -43,10 +44,17 @@ def require_free_port(host: str, port: int, option_name: str) -> None:
         ) from error
 
 
+def create_http_client(base_url: str) -> httpx.AsyncClient:
+    """The client ignores proxy variables, because `base_url` is on this machine."""
+    return httpx.AsyncClient(base_url=base_url, timeout=30, trust_env=False)
+
+
 @asynccontextmanager
 async def serve_app(app: ASGIApp, host: str = LOOPBACK_HOST, port: int = 0) -> AsyncIterator[str]:
     """Serve `app` and yield its URL. With `port` 0 the operating system chooses the port."""
-    config = uvicorn.Config(app, log_config=None, lifespan="off", timeout_graceful_shutdown=1)
+    config = uvicorn.Config(
+        app, log_config=None, lifespan="off", timeout_keep_alive=75, timeout_graceful_shutdown=3
+    )
     server = EmbeddedServer(config)
     with socket.create_server((host, port)) as listener:
         task = asyncio.create_task(server.serve([listener]))

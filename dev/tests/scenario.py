@@ -3,11 +3,11 @@ from collections import defaultdict
 from contextlib import AsyncExitStack, asynccontextmanager
 from uuid import uuid4
 
-import httpx
 import socketio
 
 from dev.seed.building import load_building
 from dev.seed.members import MANAGER_RIGHTS
+from dev.stack.network import create_http_client
 
 EVENT_TIMEOUT_SEC = 30
 
@@ -45,12 +45,9 @@ class Scenario:
         return self.create_client(user.token)
 
     def create_client(self, token=None, service="api"):
-        client = httpx.AsyncClient(
-            base_url=self.backend.addresses.get_url(service),
-            headers={"Authorization": f"Bearer {token}"} if token else {},
-            timeout=EVENT_TIMEOUT_SEC,
-            trust_env=False,
-        )
+        client = create_http_client(self.backend.addresses.get_url(service))
+        if token:
+            client.headers["Authorization"] = f"Bearer {token}"
         self._exit_stack.push_async_callback(client.aclose)
         return client
 
