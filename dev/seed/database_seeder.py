@@ -35,6 +35,7 @@ from dev.seed.links import load_provider_links
 from dev.seed.members import Member, Rights
 from dev.seed.seeder import SeededSite, SeededUser
 from dev.seed.site_files import write_site_files
+from dev.seed.transaction import use_single_transaction
 
 ENROLLMENT_CODE_USE_COUNT = 100
 
@@ -115,13 +116,11 @@ class DatabaseSeeder:
             context: AppContext = app.state.context
             client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://api")
             replay = HistoryReplay(site, context, clock, client)
-            try:
-                await replay.add_members(
-                    DatabaseSeeder(context, self._site_files_directory), members
-                )
+            past_seeder = DatabaseSeeder(context, self._site_files_directory)
+            # The running server's jobs would act on a past alarm if they saw it half replayed.
+            async with use_single_transaction(context):
+                await replay.add_members(past_seeder, members)
                 await replay.run_until(now)
-            finally:
-                await context.close_connections()
 
     async def expire_heartbeat(self, site: SeededSite) -> None:
         change = ReceiverStateChange(

@@ -20,11 +20,14 @@ def get_database_url() -> str:
     return os.environ.get("BONGSU_DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
+def build_libpq_url(database_url: str, database_name: str | None = None) -> str:
+    url = make_url(database_url).set(drivername="postgresql", database=database_name)
+    return url.render_as_string(hide_password=False)
+
+
 def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
-    url = make_url(database_url).set(drivername="postgresql", database="postgres")
-    return psycopg.connect(
-        url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
-    )
+    url = build_libpq_url(database_url, "postgres")
+    return psycopg.connect(url, autocommit=True, connect_timeout=5)
 
 
 def create_database_if_missing(database_url: str) -> None:
@@ -49,7 +52,7 @@ def create_database_if_missing(database_url: str) -> None:
 def create_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new database on the server at `server_url`, and drop it afterwards."""
     name = f"bongsu_temporary_{uuid.uuid4().hex[:12]}"
-    database_url = make_url(server_url).set(database=name).render_as_string(hide_password=False)
+    database_url = build_libpq_url(server_url, name)
     create_database_if_missing(database_url)
     try:
         yield database_url
