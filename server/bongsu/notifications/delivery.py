@@ -75,7 +75,8 @@ CLAIM_DUE_DELIVERIES = text(f"""
             next_attempt_at = excluded.next_attempt_at,
             sent_at = excluded.sent_at
     )
-    SELECT notification_id, session_id, is_deliverable, type, data, language, token, platform
+    SELECT notification_id, session_id, is_deliverable, type, data, language, token, platform,
+           sent_at IS NOT NULL AS is_repeat
     FROM attempts
 """)
 
@@ -102,6 +103,7 @@ SELECT_UNACKNOWLEDGED = text(f"""
 class Push:
     notification_id: UUID
     session_id: UUID
+    is_repeat: bool
     body: dict[str, Any]
 
 
@@ -126,11 +128,11 @@ async def claim_due_deliveries(context: AppContext) -> list[Push]:
             attempts = [row for row in rows if row.is_deliverable]
             messages = _build_messages(attempts)
             await publish_messages(connection, *messages.values())
-        for attempt in attempts:
-            if attempt.token:
-                payload = messages[attempt.notification_id, attempt.language].payload
-                body = {"token": attempt.token, "platform": attempt.platform, **payload}
-                pushes.append(Push(attempt.notification_id, attempt.session_id, body))
+        for row in attempts:
+            if row.token:
+                payload = messages[row.notification_id, row.language].payload
+                body = {"token": row.token, "platform": row.platform, **payload}
+                pushes.append(Push(row.notification_id, row.session_id, row.is_repeat, body))
         if len(rows) < BATCH_SIZE:
             return pushes
 
@@ -140,6 +142,8 @@ async def send_pushes(
 ) -> None:
     """POST `pushes` concurrently, without holding a database connection."""
     url = str(context.settings.push_webhook_url)
+    # The last requests time out when the webhook is slow, so first alerts of fires go first.
+    pushes = sorted(pushes, key=lambda push: (push.is_repeat, push.body["type"] != "fire"))
     failures = await asyncio.gather(*(_post_push(http_session, url, push) for push in pushes))
     if failure_counts := Counter(filter(None, failures)):
         logger.warning("Push webhook requests failed: %s", dict(failure_counts))

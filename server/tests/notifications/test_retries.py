@@ -1,8 +1,13 @@
 import asyncio
 
+import aiohttp
 import pytest
 
-from bongsu.notifications.delivery import deliver_due_notifications
+from bongsu.notifications.delivery import (
+    claim_due_deliveries,
+    deliver_due_notifications,
+    send_pushes,
+)
 from tests.support.actors import read_json
 
 
@@ -135,3 +140,17 @@ async def test_fault_confirmed_as_real_fire_alerts_as_a_fire(deliver_after, gate
 
     [push] = await deliver_after(seconds=0)
     assert (push["type"], push["priority"]) == ("fire", "critical")
+
+
+async def test_first_alerts_precede_repeats_and_fires_precede_faults(
+    context, deliver_after, webhook, gateway, fire
+):
+    await deliver_after(seconds=0)
+    await gateway.report_zone(1, "fault")
+    context.clock.advance(seconds=10)
+    await gateway.report_zone(2, "alarm")
+
+    async with aiohttp.ClientSession(connector=aiohttp.TCPConnector(limit=1)) as http_session:
+        await send_pushes(context, http_session, await claim_due_deliveries(context))
+
+    assert [push["data"]["zoneNumber"] for push in webhook.receive_all()] == [2, 1, 3]
