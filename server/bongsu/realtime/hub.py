@@ -105,6 +105,8 @@ class Hub:
         if not self._is_listening or transport_id is None:
             raise SocketRefusedError("unavailable")
 
+        # `environ` lives as long as the socket, and its unused body reader occupies 4 KiB.
+        environ.pop("wsgi.input", None)
         client = Client(socket_id, transport_id, user.session_id, environ["asgi.send"])
         self._clients[socket_id] = client
         for room_id in (user.session_id, user.id, *site_ids):
