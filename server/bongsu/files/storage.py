@@ -20,9 +20,6 @@ class FileStorage:
     async def write_file(self, key: str, content: bytes) -> None:
         await asyncio.to_thread(_write_atomically, self.get_path(key), content)
 
-    async def read_file(self, key: str) -> bytes:
-        return await asyncio.to_thread(self.get_path(key).read_bytes)
-
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread(self.get_path(key).unlink, missing_ok=True)
 

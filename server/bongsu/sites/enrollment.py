@@ -57,10 +57,8 @@ async def create_enrollment_code(
     now: datetime,
     max_use_count: int = 1,
     lifetime: timedelta = DEFAULT_LIFETIME,
-    code: str | None = None,
 ) -> IssuedEnrollmentCode:
-    """Store `code`, which is random by default."""
-    code = code or "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+    code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
     row = EnrollmentCode(
         site_id=site_id,
         code_hash=_hash_code(settings, code),

@@ -84,7 +84,3 @@ def build_site_view(site: Site, signer: UrlSigner) -> SiteView:
         time_zone=site.time_zone,
         floor_plans=[build_floor_plan_view(plan, signer) for plan in site.floor_plans],
     )
-
-
-FloorPlanResponse = FloorPlanView
-build_floor_plan_response = build_floor_plan_view

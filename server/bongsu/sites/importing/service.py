@@ -1,6 +1,5 @@
 """Applies a site definition. Alarms, members, zone states and the gateway key are kept."""
 
-import asyncio
 import hashlib
 from dataclasses import dataclass
 from datetime import datetime
@@ -50,18 +49,18 @@ async def import_site(
 ) -> SiteImportResult:
     """Create or update the site. A dry run stores no file and rolls the transaction back."""
     # Images are slow, so they come before the receiver's lock, which delays gateway reports.
-    images = await asyncio.gather(*map(_load_plan_image, definition.plan_path_by_floor.values()))
+    image_by_floor = {
+        floor: await _load_plan_image(path) for floor, path in definition.plan_path_by_floor.items()
+    }
     if not dry_run:
-        await asyncio.gather(
-            *(storage.write_file(_get_storage_key(image), image.content) for image in images)
-        )
+        for image in image_by_floor.values():
+            await storage.write_file(_get_storage_key(image), image.content)
 
     site_file = definition.site_file
     is_new_site = await session.scalar(select(Site.id).filter_by(slug=site_file.slug)) is None
     site_id = await _upsert_site(session, site_file, now)
     receiver_id = await _upsert_receiver(session, site_id, site_file)
     zone_changes = await _replace_zones(session, receiver_id, definition.zones)
-    image_by_floor = dict(zip(definition.plan_path_by_floor, images, strict=True))
     await _replace_floor_plans(session, site_id, image_by_floor)
     warnings = await _list_warnings(session, site_id, definition)
     # Open dashboards refetch on this event.
