@@ -5,6 +5,13 @@ import { trigger as triggerHaptic } from 'react-native-haptic-feedback'
 import { buildAlarm, buildPage, buildSiteSummary, renderApp } from '../../../dev/testing'
 import { navigationRef } from '../../navigation/navigationRef'
 
+// With reduced motion, advancing the clock doesn't compute every frame of the blinking lamps.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true
+}))
+
 const CORRECT_KEYS = ['Zone check', 'Silence buzzer', 'Reset']
 
 beforeEach(() => {
@@ -22,9 +29,15 @@ async function pressButtons(...names) {
   }
 }
 
+/** Waits half a second, because the keys ignore the second half of a double tap on Start. */
+async function pressStart() {
+  await pressButtons('Start')
+  await advanceSeconds(0.5)
+}
+
 async function startScenario({ scenarioId = 'lunchtime-alarm', handlers } = {}) {
   const app = await renderApp({ route: ['Simulator', { scenarioId }], handlers })
-  await pressButtons('Start')
+  await pressStart()
   return app
 }
 
@@ -66,11 +79,17 @@ describe('a step', () => {
     await startScenario()
     await pressButtons('Reset')
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^Dangerous\. You do not know/)
+      expect.stringMatching(/^Dangerous choice\. You do not know/)
     )
   })
 
-  test('is not answered by the second half of a double tap', async () => {
+  test('is not answered by a double tap on Start', async () => {
+    await renderApp({ route: ['Simulator', { scenarioId: 'lunchtime-alarm' }] })
+    await pressButtons('Start', 'Zone check')
+    expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen()
+  })
+
+  test('is not answered by a double tap on the previous answer', async () => {
     await startScenario({ scenarioId: 'quiet-corridor' })
     await pressButtons('Zone check', 'Zone check')
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen()
@@ -166,7 +185,8 @@ describe('the result', () => {
 
   test('names the best result after a worse second run', async () => {
     await startScenario()
-    await pressButtons(...CORRECT_KEYS, 'See result', 'Try again', 'Start')
+    await pressButtons(...CORRECT_KEYS, 'See result', 'Try again')
+    await pressStart()
     await pressButtons('Reset', ...CORRECT_KEYS, 'See result')
     expect(screen.getByText('Your best is 100, in 0:00')).toBeOnTheScreen()
   })

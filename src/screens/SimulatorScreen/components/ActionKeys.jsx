@@ -13,26 +13,26 @@ const ACTION_ICONS = {
   zoneCheck: 'map-search-outline',
   call119: 'phone'
 }
-// An accepted key stays down this long, so that a double tap doesn't also answer the next step.
-const KEY_HOLD_MS = 400
+const DOUBLE_TAP_MS = 400
 
-function useHeldAction(lastAttempt) {
-  const [releasedAttempt, setReleasedAttempt] = useState()
+/** Returns the actions to ignore briefly, so that a double tap on Start or on a key answers nothing. */
+function useLockedActions(lastAttempt) {
+  const [settledAttempt, setSettledAttempt] = useState(null)
 
   useEffect(() => {
-    if (lastAttempt?.verdict !== 'correct') return undefined
-    const timer = setTimeout(() => setReleasedAttempt(lastAttempt), KEY_HOLD_MS)
+    const timer = setTimeout(() => setSettledAttempt(lastAttempt), DOUBLE_TAP_MS)
     return () => clearTimeout(timer)
   }, [lastAttempt])
 
-  return lastAttempt?.verdict === 'correct' && lastAttempt !== releasedAttempt ? lastAttempt.action : null
+  if (lastAttempt === settledAttempt) return []
+  return lastAttempt ? [lastAttempt.action] : ACTIONS
 }
 
 export function ActionKeys({ lastAttempt, isCompact, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const isSingleRow = useWindowDimensions().fontScale <= 1.3 && isCompact
-  const heldAction = useHeldAction(lastAttempt)
+  const lockedActions = useLockedActions(lastAttempt)
 
   return (
     <View style={styles.keys}>
@@ -41,12 +41,12 @@ export function ActionKeys({ lastAttempt, isCompact, onPress }) {
           key={action}
           role="button"
           aria-label={t(`training.actions.${action}`)}
-          disabled={action === heldAction}
+          disabled={lockedActions.includes(action)}
           onPress={() => onPress(action)}
           style={({ pressed }) => [
             styles.key,
             isSingleRow ? styles.narrowKey : styles.wideKey,
-            (pressed || action === heldAction) && styles.pressedKey
+            (pressed || lockedActions.includes(action)) && styles.pressedKey
           ]}
         >
           <Icon name={ACTION_ICONS[action]} size={22} color={PANEL_COLORS.keyLabel} />
