@@ -114,7 +114,7 @@ const createStyles = ({ colors, spacing, radius }) => ({
   buttons: {
     position: 'absolute',
     right: spacing.xs,
-    bottom: 0,
+    bottom: spacing.xs,
     flexDirection: 'row',
     borderRadius: radius.pill,
     backgroundColor: colors.backdrop
