@@ -15,7 +15,7 @@ ${buildFontFace(FONTS.bold, 700)}
 html { color-scheme: ${dark ? 'dark' : 'light'}; font-size: ${TYPOGRAPHY.body.fontSize * fontScale}px; -webkit-text-size-adjust: none }
 body { max-width: 640px; margin: 0 auto; padding: 8px 16px 32px; background: ${colors.background}; color: ${colors.onSurface};
   font: 1rem/1.55 App, system-ui, sans-serif; word-break: keep-all; overflow-wrap: anywhere }
-h1 { margin: 0 4px 8px; font-size: 1.625rem; line-height: 1.25; letter-spacing: -0.02em }
+h1 { margin: 0 4px 8px; font-size: 1.625rem; line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance }
 h2, h3 { margin: 28px 4px 10px; font-size: 1.1875rem; line-height: 1.3; letter-spacing: -0.015em }
 h3 { font-size: 1rem }
 p { margin: 12px 4px }
