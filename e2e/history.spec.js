@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 
-import { expect, test } from './support'
+import { expect, goOffline, test } from './support'
 
 async function openHistory(page, site) {
   await page.getByRole('button', { name: site.name }).click()
@@ -58,4 +58,20 @@ test('exports the history as a spreadsheet', async ({ signedInPage: page, site, 
 
   expect(download.suggestedFilename()).toMatch(/alarm history \d{4}-\d\d-\d\d\.xlsx$/)
   expect(await readFile(await download.path(), 'latin1')).toContain('xl/worksheets/sheet1.xml')
+})
+
+test('shows the stored history after an offline cold start', async ({
+  signedInPage: page,
+  site,
+  manager
+}) => {
+  await openHistory(page, site)
+  await recordNonFireAlarm({ site, manager }, 17)
+  await page.waitForFunction(() => /"pages".*"cleared"/.test(localStorage.getItem('storage:queryCache')))
+  await goOffline(page)
+  await page.reload()
+
+  await openHistory(page, site)
+
+  await expect(page.getByRole('button', { name: /Kitchen.*Cleared/ })).toBeVisible()
 })

@@ -1,5 +1,7 @@
 import { expect, goOffline, signIn, test } from '../support/screenshots'
 
+const LONG_ZONE_NAME = 'Staff canteen kitchen and dishwashing area by the east lifts'
+
 const getButton = (page, name) => page.getByRole('button', { name })
 
 async function openHistory({ page, site, t }) {
@@ -25,7 +27,7 @@ test('history without alarms', async ({ signedInPage: page, site, t, capture }) 
 })
 
 test('history with alarms', async ({ page, backend, t, capture }) => {
-  const site = await backend.createSite({ hasHistory: true })
+  const site = await backend.createSite({ hasHistory: true, zoneNames: { 17: LONG_ZONE_NAME } })
   await signIn(page, await backend.createUser({ site }))
   await openHistory({ page, site, t })
   await expect(page.getByText(t('history.insights.thisWeek'))).toBeVisible()
@@ -36,6 +38,10 @@ test('history with alarms', async ({ page, backend, t, capture }) => {
   await capture('history/insights')
   await getButton(page, t('history.insights.guideTitle')).scrollIntoViewIfNeeded()
   await capture('history/insights-end')
+  await getButton(page, t('history.period.last12Weeks')).click()
+  await page.getByRole('radio', { name: t('history.period.last52Weeks') }).click()
+  await expect(page.getByText(t('history.insights.byZone'))).toBeVisible()
+  await capture('history/insights-year')
   await getButton(page, t('common.back')).click()
 
   await goOffline(page)

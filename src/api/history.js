@@ -1,12 +1,9 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
-import { createQuerySerializer } from 'openapi-fetch'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { useRuntime } from '../services/context'
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
 const FILTERED_CACHE_TIME_MS = 5 * 60 * 1000
-const serializeQuery = createQuerySerializer()
 
 const buildHistoryKey = (siteId) => ['site', siteId, 'history']
 
@@ -54,19 +51,5 @@ export function useInsights(siteId, dates) {
     ...getCacheOptions(dates),
     queryKey: ['site', siteId, 'insights', dates],
     queryFn: async ({ signal }) => (await api.GET('/sites/{site_id}/insights', { params, signal })).data
-  })
-}
-
-/** Downloads the spreadsheet and opens the share sheet. Mutation variables: `{ query, fileName }`. */
-export function useExportAlarms(siteId) {
-  const { services, session } = useRuntime()
-  return useMutation({
-    mutationFn: ({ query, fileName }) =>
-      services.sharing.shareDownload({
-        url: `${services.config.apiUrl}/sites/${siteId}/alarm-export?${serializeQuery(query)}`,
-        headers: { Authorization: `Bearer ${session.getToken()}` },
-        fileName,
-        mimeType: XLSX_MIME_TYPE
-      })
   })
 }

@@ -14,7 +14,7 @@ from bongsu.receivers.models import Zone
 from bongsu.schemas import Language
 from bongsu.sites.models import Site
 
-# Keeps the response well within the app's 15 s request timeout.
+# Keeps the response well within the app's download timeout.
 MAX_ROW_COUNT = 20_000
 
 

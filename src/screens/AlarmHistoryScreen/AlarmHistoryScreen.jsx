@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useAlarmHistory, useExportAlarms, useInsights } from '../../api/history'
+import { useShareDownload } from '../../api/downloads'
+import { useAlarmHistory, useInsights } from '../../api/history'
 import { useSite } from '../../api/sites'
 import { useStyles } from '../../styles'
 import { getIsoDate } from '../../tools/dates'
@@ -19,6 +20,7 @@ import { ChoiceFilter } from './components/ChoiceFilter'
 import { EmptyHistory } from './components/EmptyHistory'
 import { INSIGHTS_CARD_HEIGHT, InsightsCard } from './components/InsightsCard'
 
+const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
 const NO_FILTERS = { type: undefined, status: undefined, period: ANY_PERIOD }
 const PERIOD_PRESETS = [ANY_PERIOD.preset, ...RELATIVE_PRESETS]
 const SKELETON = (
@@ -43,7 +45,7 @@ export function AlarmHistoryScreen({ navigation, route }) {
 
   const historyQuery = useAlarmHistory(siteId, queryParams)
   const insightsQuery = useInsights(siteId, dates)
-  const exportMutation = useExportAlarms(siteId)
+  const exportMutation = useShareDownload()
 
   function changeFilters(changes) {
     exportMutation.reset()
@@ -52,8 +54,10 @@ export function AlarmHistoryScreen({ navigation, route }) {
 
   function exportHistory() {
     exportMutation.mutate({
+      path: `/sites/${siteId}/alarm-export`,
       query: { ...queryParams, language: i18n.language },
-      fileName: `${t('history.export.fileName', { site: site?.name, date: today })}.xlsx`
+      fileName: `${t('history.export.fileName', { site: site?.name, date: today })}.xlsx`,
+      mimeType: XLSX_MIME_TYPE
     })
   }
 
@@ -93,7 +97,7 @@ export function AlarmHistoryScreen({ navigation, route }) {
           />
         )
       }
-      bar={<StaleDataBar query={historyQuery} />}
+      bar={<StaleDataBar query={historyQuery} isStale={!historyQuery.isFetchedAfterMount} />}
     >
       <FilterBar>
         <ChoiceFilter

@@ -6,11 +6,11 @@ import { useInsights } from '../../api/history'
 import { useSite } from '../../api/sites'
 import { selectArticle } from '../../store/guide'
 import { getIsoDate } from '../../tools/dates'
-import { useDateFormat } from '../../tools/useDateFormat'
 import { Card, EmptyState, ListGroup, ListRow, SectionHeader } from '../../ui'
 import { FilterBar } from '../components/history/FilterBar'
 import { PeriodFilter } from '../components/history/PeriodFilter'
 import { RELATIVE_PRESETS, resolvePeriod } from '../components/history/periods'
+import { useDateRangeFormat } from '../components/history/useDateRangeFormat'
 import { WeeklyChart } from '../components/history/WeeklyChart'
 import { QueryContent } from '../components/QueryContent'
 import { ScreenLayout } from '../components/ScreenLayout'
@@ -37,17 +37,16 @@ export function InsightsScreen({ navigation, route }) {
   const { siteId } = route.params
   const { t } = useTranslation()
   const timeZone = useSite(siteId)?.timeZone
-  const { formatShortDate } = useDateFormat(timeZone)
+  const formatDateRange = useDateRangeFormat()
   const causesArticle = useSelector((state) => selectArticle(state, 'non-fire-causes'))
   const [period, setPeriod] = useState(route.params.period)
   const today = getIsoDate(Date.now(), timeZone)
   const insightsQuery = useInsights(siteId, resolvePeriod(period, today))
 
   function renderInsights(insights) {
-    const dateLabels = { from: formatShortDate(insights.startDate), to: formatShortDate(insights.endDate) }
     return (
       <ScreenScrollView>
-        <SectionHeader title={t('history.period.dates', dateLabels)} />
+        <SectionHeader title={formatDateRange(insights.startDate, insights.endDate)} />
         <SummaryTiles insights={insights} />
         {insights.nonFireCount > 0 ? (
           <>

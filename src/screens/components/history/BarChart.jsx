@@ -14,6 +14,11 @@ export function BarChart({ counts, axisLabels, description, height, hasValues })
   const maxCount = Math.max(...counts)
   const isDense = counts.length > MAX_WIDE_BAR_COUNT
 
+  function getAxisLabelStyle(index) {
+    if (index === 0) return styles.firstAxisLabel
+    return index === axisLabels.length - 1 ? styles.lastAxisLabel : styles.innerAxisLabel
+  }
+
   return (
     <View accessible role="img" aria-label={description}>
       <View style={[styles.bars, isDense && styles.denseBars]}>
@@ -42,7 +47,13 @@ export function BarChart({ counts, axisLabels, description, height, hasValues })
       </View>
       <View style={styles.axis}>
         {axisLabels.map((label, index) => (
-          <Text key={index} variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+          <Text
+            key={index}
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.5}
+            style={getAxisLabelStyle(index)}
+          >
             {label}
           </Text>
         ))}
@@ -52,11 +63,14 @@ export function BarChart({ counts, axisLabels, description, height, hasValues })
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: 6 },
   denseBars: { gap: 2 },
-  column: { flex: 1, gap: 2 },
+  column: { flex: 1, gap: 2, maxWidth: 64 },
   value: { marginHorizontal: -spacing.sm },
   bar: { borderRadius: 4, backgroundColor: colors.primary },
   emptyBar: { height: EMPTY_BAR_HEIGHT, borderRadius: 2, backgroundColor: colors.outlineVariant },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: 6 }
+  axis: { flexDirection: 'row', marginTop: 6 },
+  firstAxisLabel: { flex: 1 },
+  innerAxisLabel: { flex: 2, textAlign: 'center' },
+  lastAxisLabel: { flex: 1, textAlign: 'right' }
 })

@@ -1,23 +1,21 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useDateFormat } from '../../../tools/useDateFormat'
 import { RadioRow, Sheet } from '../../../ui'
 import { CustomPeriodForm } from './CustomPeriodForm'
 import { FilterChip } from './FilterBar'
 import { resolvePeriod } from './periods'
+import { useDateRangeFormat } from './useDateRangeFormat'
 
 export function PeriodFilter({ period, presets, today, onChange }) {
   const { t } = useTranslation()
-  const { formatShortDate } = useDateFormat()
+  const formatDateRange = useDateRangeFormat()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const [isEditingDates, setIsEditingDates] = useState(false)
 
   const name = t('history.period.name')
   const isCustom = period.preset === 'custom'
-  const datesLabel =
-    isCustom &&
-    t('history.period.dates', { from: formatShortDate(period.from), to: formatShortDate(period.to) })
+  const datesLabel = isCustom && formatDateRange(period.from, period.to)
 
   function openSheet() {
     setIsEditingDates(false)
