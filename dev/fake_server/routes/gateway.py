@@ -28,9 +28,8 @@ router = APIRouter(prefix="/gateway")
 async def submit_report(report: Report, site: GatewaySite, store: Store) -> ReportResult:
     previous_state = site.build_receiver_view(store.clock.now()).state
     site.last_heartbeat = store.clock.now()
-    events, invalid_events = report.partition_events()
-    rejected_ids = [event.id for event in invalid_events if event.id]
-    for event in events:
+    rejected_ids = [event.id for event in report.invalid_events if event.id]
+    for event in report.valid_events:
         if event.id in site.applied_event_ids:
             continue
         site.applied_event_ids.add(event.id)
@@ -40,7 +39,7 @@ async def submit_report(report: Report, site: GatewaySite, store: Store) -> Repo
             await apply_reset_result(store, site, event)
         else:
             rejected_ids.append(str(event.id))
-    if events or previous_state != site.build_receiver_view(store.clock.now()).state:
+    if report.events or previous_state != site.build_receiver_view(store.clock.now()).state:
         await store.emit_receiver_state(site)
     return ReportResult(rejected_event_ids=rejected_ids)
 
