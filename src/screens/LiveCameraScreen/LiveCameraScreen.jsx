@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useCameraFeed } from '../../api/cameras'
 import { useDashboard } from '../../api/sites'
+import { useIsScreenVisible } from '../../tools/useIsScreenVisible'
 import { EmptyState } from '../../ui'
 import { QueryContent } from '../components/QueryContent'
 import { ScreenLayout } from '../components/ScreenLayout'
@@ -9,7 +10,6 @@ import { ScreenScrollView } from '../components/ScreenScrollView'
 import { SkeletonBlock, SkeletonCard } from '../components/Skeleton'
 import { StaleDataBar } from '../components/StaleDataBar'
 import { CameraContent } from './components/CameraContent'
-import { useIsScreenVisible } from './useIsScreenVisible'
 
 const SKELETON = (
   <>

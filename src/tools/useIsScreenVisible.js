@@ -7,8 +7,9 @@ function subscribeToAppState(listener) {
   return () => subscription.remove()
 }
 
+/** False while the app is not active, or another screen covers this one. */
 export function useIsScreenVisible() {
   const isFocused = useIsFocused()
   const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState)
-  return isFocused && appState !== 'background'
+  return isFocused && appState === 'active'
 }
