@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { getPanelState, getScenario, listWrongSteps, NORMAL_PANEL } from '../../simulator'
 import { useStyles } from '../../styles'
+import { useIsScreenVisible } from '../../tools/useIsScreenVisible'
 import { Badge, Button } from '../../ui'
 import { DiscardGuard } from '../components/DiscardGuard'
 import { ScreenLayout } from '../components/ScreenLayout'
@@ -12,7 +13,6 @@ import { ReceiverPanel } from './components/panel/ReceiverPanel'
 import { RunProgress } from './components/RunProgress'
 import { BriefingCard, StepCard } from './components/SituationCards'
 import { useBuzzerHaptics } from './useBuzzerHaptics'
-import { useIsScreenVisible } from './useIsScreenVisible'
 import { useSimulation } from './useSimulation'
 
 // Below this height, the panel and the keys shrink so that the cue stays in view.
