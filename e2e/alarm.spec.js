@@ -61,7 +61,7 @@ test('the pin keeps its position on a zoomed floor plan', async ({ signedInPage:
   await openFire(page)
   await getButton(page, 'Enlarge floor plan').click()
   const plan = page.getByRole('img', { name: 'Floor plan with a pin' })
-  await plan.dblclick()
+  await plan.dblclick({ delay: 60 })
 
   await expect(async () => {
     const planBox = await plan.boundingBox()

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 
+import { silenceAlarm } from '../notifications/cancelNotifications'
 import { useRuntime } from '../services/context'
 import { applyAlarm } from './cacheUpdates'
 import { MONITORED_QUERY_OPTIONS, refetchLiveQueries } from './liveQueries'
@@ -34,10 +35,15 @@ export function useTimeline(siteId, alarmId) {
 }
 
 function useAlarmMutation(path, alarmId) {
-  const { api, queryClient } = useRuntime()
+  const runtime = useRuntime()
+  const { api, queryClient } = runtime
   return useMutation({
     mutationFn: async (body) => (await api.POST(path, { params: createAlarmParams(alarmId), body })).data,
-    onSuccess: (alarm) => applyAlarm(queryClient, alarm),
+    onSuccess(alarm) {
+      applyAlarm(queryClient, alarm)
+      // A correction alerts every member, but must not sound on the phone that made it.
+      silenceAlarm(runtime, alarm)
+    },
     // A refusal usually means that someone else has changed the alarm.
     onSettled() {
       refetchLiveQueries(queryClient)

@@ -4,8 +4,9 @@ export const isOpenAlarm = (alarm) => alarm.status === 'active' || alarm.status 
 export const isOpenFire = (alarm) => alarm.type === 'fire' && isOpenAlarm(alarm)
 export const isNonFire = (alarm) => alarm.outcome === 'nonfire_fault' || alarm.outcome === 'nonfire_other'
 
-/** An open fire alarm that nobody has ruled out. */
-export const isPossibleFire = (alarm) => isOpenFire(alarm) && !isNonFire(alarm)
+/** An open fire alarm that nobody has ruled out, or an open fault that turned out to be a fire. */
+export const isPossibleFire = (alarm) =>
+  isOpenAlarm(alarm) && (alarm.outcome ? alarm.outcome === 'real_fire' : alarm.type === 'fire')
 
 function getUrgencyRank(alarm) {
   if (alarm.type !== 'fire') return 3

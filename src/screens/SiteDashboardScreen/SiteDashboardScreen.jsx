@@ -39,7 +39,9 @@ export function SiteDashboardScreen({ navigation, route }) {
       }
       bar={<StaleDataBar query={dashboardQuery} isStale={isStale} />}
       isFireShown={(fire) =>
-        isScrolledToTop && dashboardQuery.data?.openAlarms.some(({ id }) => id === fire.id)
+        isScrolledToTop &&
+        fire.type === 'fire' &&
+        dashboardQuery.data?.openAlarms.some(({ id }) => id === fire.id)
       }
     >
       <QueryContent query={dashboardQuery} skeleton={SKELETON}>

@@ -50,3 +50,9 @@ test('announces a fire to screen readers', async () => {
     ['Fire alarm at Hanbit Tower, B1 · Electrical room']
   ])
 })
+
+test('shows the fire banner for a fault that was confirmed as a real fire', async () => {
+  const fault = buildAlarm({ type: 'fault', status: 'confirmed', outcome: 'real_fire' })
+  await renderSites([buildSiteSummary({ receiverState: 'fault', openAlarms: [fault] })])
+  expect(await screen.findByLabelText(/^Fire alarm at Hanbit Tower/)).toBeOnTheScreen()
+})
