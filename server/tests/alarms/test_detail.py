@@ -1,3 +1,9 @@
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+
+from bongsu.cameras.service import set_camera
 from bongsu.sites.models import FloorPlan
 from tests.support.actors import Phone, read_json
 
@@ -83,3 +89,31 @@ async def test_timeline_records_clearing(gateway, phone, fire):
     await gateway.report_zone(3, "normal")
 
     assert await phone.get_timeline_types(fire) == ["raised", "cleared"]
+
+
+async def test_timeline_keeps_the_snapshots_of_the_alarm_and_the_reset(
+    context, client, site, gateway, phone
+):
+    async with context.session_factory.begin() as session:
+        await set_camera(session, receiver_id=site.receiver_id)
+    alarm_event_id, reset_event_id = str(uuid4()), str(uuid4())
+    image = BytesIO()
+    Image.new("RGB", (16, 9)).save(image, "JPEG")
+    await client.put(
+        "/gateway/snapshot",
+        params={
+            "capturedAt": context.clock.now().isoformat(),
+            "eventId": [alarm_event_id, reset_event_id],
+        },
+        content=image.getvalue(),
+        headers={**site.gateway_headers, "Content-Type": "image/jpeg"},
+    )
+    await gateway.report_zone(3, "alarm", id=alarm_event_id)
+    fire = await phone.get_open_alarm(3)
+    await phone.confirm_alarm(fire)
+    await gateway.report_result(read_json(await phone.request_reset(fire)), id=reset_event_id)
+
+    entries = await phone.get_timeline(fire)
+
+    entry_types = [entry["type"] for entry in entries if entry["snapshotUrl"]]
+    assert entry_types == ["raised", "reset_succeeded"]
