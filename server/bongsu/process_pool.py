@@ -2,9 +2,11 @@
 
 import os
 from collections.abc import Callable
+from contextlib import suppress
+from functools import partial
 from typing import TypeVar, TypeVarTuple
 
-from anyio import CapacityLimiter, to_process
+from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
 
 MAX_WORKER_COUNT = 2
 WORKER_NICENESS = 19
@@ -18,11 +20,15 @@ _worker_limiter = CapacityLimiter(MAX_WORKER_COUNT)
 async def run_in_process(function: Callable[[*Arguments], Result], *args: *Arguments) -> Result:
     """Call `function(*args)` in a reusable worker process of the lowest scheduling priority.
 
-    `function`, `args`, the result and any exception must be picklable.
+    `function`, `args`, the result and any exception must be picklable. `function` is called again
+    if its worker dies, so it must have no side effects.
     """
-    return await to_process.run_sync(
-        _call_with_low_priority, function, args, limiter=_worker_limiter
-    )
+    call = partial(_call_with_low_priority, function, args)
+    # A dead idle worker can go unnoticed until it is used, and each attempt discards one.
+    for _ in range(MAX_WORKER_COUNT):
+        with suppress(BrokenWorkerProcess):
+            return await to_process.run_sync(call, limiter=_worker_limiter)
+    return await to_process.run_sync(call, limiter=_worker_limiter)
 
 
 def _call_with_low_priority(

@@ -1,4 +1,5 @@
 import os
+import signal
 
 import pytest
 
@@ -11,6 +12,13 @@ async def test_function_runs_in_another_process():
 
 async def test_worker_has_the_lowest_priority():
     assert await run_in_process(os.getpriority, os.PRIO_PROCESS, 0) == WORKER_NICENESS
+
+
+async def test_killed_worker_is_replaced():
+    worker_pid = await run_in_process(os.getpid)
+    os.kill(worker_pid, signal.SIGKILL)
+
+    assert await run_in_process(os.getpid) != worker_pid
 
 
 async def test_exception_reaches_the_caller():
