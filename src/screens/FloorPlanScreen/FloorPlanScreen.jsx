@@ -1,12 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Gallery from 'react-native-awesome-gallery'
-import { useSharedValue } from 'react-native-reanimated'
 
 import { useStyles } from '../../styles'
 import { formatLocation } from '../../tools/alarms'
-import { Text } from '../../ui'
+import { Text, ZoomView } from '../../ui'
 import { fitPlanSize, FloorPlanView } from '../components/FloorPlanView'
 import { ScreenLayout } from '../components/ScreenLayout'
 import { StaleDataBar } from '../components/StaleDataBar'
@@ -19,26 +17,10 @@ export function FloorPlanScreen({ route }) {
   const styles = useStyles(createStyles)
   const { alarmQuery, otherAlarms } = useAlarmContext(route.params)
   const [viewport, setViewport] = useState(null)
-  const zoomScale = useSharedValue(1)
   const alarm = alarmQuery.data
 
   function handleLayout({ nativeEvent }) {
     setViewport({ width: nativeEvent.layout.width, height: nativeEvent.layout.height })
-  }
-
-  function renderPlan({ setImageDimensions }) {
-    const size = fitPlanSize(floorPlan, viewport)
-    return (
-      <View onLayout={() => setImageDimensions(size)} style={styles.page}>
-        <FloorPlanView
-          alarm={alarm}
-          otherAlarms={otherAlarms}
-          imageUri={imageUri}
-          size={size}
-          zoomScale={zoomScale}
-        />
-      </View>
-    )
   }
 
   return (
@@ -50,15 +32,16 @@ export function FloorPlanScreen({ route }) {
     >
       <View onLayout={handleLayout} style={styles.viewport}>
         {alarm && viewport && (
-          <Gallery
-            data={[floorPlan]}
-            renderItem={renderPlan}
-            containerDimensions={viewport}
-            swipeEnabled
-            disableVerticalSwipe
-            onScaleChange={(scale) => zoomScale.set(scale)}
-            style={styles.gallery}
-          />
+          <ZoomView>
+            <View style={styles.page}>
+              <FloorPlanView
+                alarm={alarm}
+                otherAlarms={otherAlarms}
+                imageUri={imageUri}
+                size={fitPlanSize(floorPlan, viewport)}
+              />
+            </View>
+          </ZoomView>
         )}
       </View>
       <Text variant="secondary" color="onSurfaceVariant" isCentered style={styles.hint}>
@@ -68,9 +51,8 @@ export function FloorPlanScreen({ route }) {
   )
 }
 
-const createStyles = ({ colors, spacing }) => ({
-  viewport: { flex: 1, overflow: 'hidden' },
-  gallery: { backgroundColor: colors.background },
+const createStyles = ({ spacing }) => ({
+  viewport: { flex: 1 },
   page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   hint: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md }
 })

@@ -13,7 +13,7 @@ export function fitPlanSize(floorPlan, bounds) {
 }
 
 /** The floor plan of `alarm` with its pin, and smaller pins for the `otherAlarms` on that floor. */
-export function FloorPlanView({ alarm, otherAlarms, imageUri, size, zoomScale }) {
+export function FloorPlanView({ alarm, otherAlarms, imageUri, size }) {
   const { t } = useTranslation()
   const floorAlarms = otherAlarms.filter(
     ({ zone }) => zone.floor === alarm.zone.floor && hasCoordinates(zone)
@@ -28,9 +28,9 @@ export function FloorPlanView({ alarm, otherAlarms, imageUri, size, zoomScale })
     >
       <Image source={{ uri: imageUri }} fadeDuration={0} resizeMethod="scale" style={[styles.image, size]} />
       {floorAlarms.map((floorAlarm) => (
-        <PlanPin key={floorAlarm.id} alarm={floorAlarm} isSecondary zoomScale={zoomScale} />
+        <PlanPin key={floorAlarm.id} alarm={floorAlarm} isSecondary />
       ))}
-      <PlanPin alarm={alarm} zoomScale={zoomScale} />
+      <PlanPin alarm={alarm} />
     </View>
   )
 }

@@ -1,10 +1,11 @@
-import { useEffect } from 'react'
+import { useContext, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
 import Svg, { Path, Text as SvgText } from 'react-native-svg'
 
 import { FONTS, THEMES } from '../../styles'
 import { isOpenAlarm } from '../../tools/alarms'
+import { ZoomTransformContext } from '../../ui'
 
 const HALO_SIZE = 72
 const PIN_WIDTH = 30
@@ -33,13 +34,14 @@ function Pulse({ color }) {
   )
 }
 
-/** A pin whose tip is at the zone's coordinates. `zoomScale`, a shared value, keeps its size while zoomed. */
-export function PlanPin({ alarm, isSecondary = false, zoomScale }) {
+/** A pin whose tip is at the zone's coordinates. It keeps its size inside a ZoomView. */
+export function PlanPin({ alarm, isSecondary = false }) {
+  const zoomTransform = useContext(ZoomTransformContext)
   const { number, x, y } = alarm.zone
   const isOpen = isOpenAlarm(alarm)
   const color = isOpen ? colors[alarm.type] : colors.onSurfaceVariant
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: (isSecondary ? 0.75 : 1) / (zoomScale?.get() ?? 1) }]
+    transform: [{ scale: (isSecondary ? 0.75 : 1) / (zoomTransform?.get().scale ?? 1) }]
   }))
 
   return (

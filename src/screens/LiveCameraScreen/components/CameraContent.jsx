@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { useIsOnline } from '../../../api/useConnection'
 import { ThemeProvider, THEMES, useStyles } from '../../../styles'
 import { useDateFormat } from '../../../tools/useDateFormat'
-import { ListGroup, SectionHeader, Text } from '../../../ui'
+import { ListGroup, SectionHeader, Text, ZoomView } from '../../../ui'
 import { AlarmRow } from '../../components/AlarmRow'
 import { ScreenScrollView } from '../../components/ScreenScrollView'
 import { useStreamStatus } from '../useStreamStatus'
@@ -14,7 +14,6 @@ import { Snapshot } from './Snapshot'
 import { StatusBadge } from './StatusBadge'
 import { StatusCard } from './StatusCard'
 import { StreamPlayer } from './StreamPlayer'
-import { ZoomView } from './ZoomView'
 
 const MAX_ALARM_ROW_COUNT = 20
 

@@ -1,16 +1,19 @@
-import { useEffect } from 'react'
+import { createContext, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 
-import { useStyles } from '../../../styles'
-import { IconButton } from '../../../ui'
+import { useStyles } from '../styles'
+import { IconButton } from './IconButton'
 
 const MAX_SCALE = 6
 const STEP_FACTOR = 2
 // `x` and `y` are fractions of the view's size, so a transform stays valid after a rotation.
 const IDENTITY = { scale: 1, x: 0, y: 0 }
+
+/** The shared value with the enclosing ZoomView's transform, for a child that keeps its own size. */
+export const ZoomTransformContext = createContext(null)
 
 /** Keeps the content's edges outside the view. */
 function clampTransform({ scale, x, y }) {
@@ -37,7 +40,7 @@ function normalizePoint(x, y, { width, height }) {
 }
 
 /** Zooms its children by pinch, double tap or buttons, and pans them by drag. */
-export function ZoomView({ isEnabled, children }) {
+export function ZoomView({ isEnabled = true, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const size = useSharedValue({ width: 1, height: 1 })
@@ -86,19 +89,23 @@ export function ZoomView({ isEnabled, children }) {
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
-          <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
+          <Animated.View style={[styles.content, contentStyle]}>
+            <ZoomTransformContext value={transform}>{children}</ZoomTransformContext>
+          </Animated.View>
         </View>
       </GestureDetector>
       {isEnabled && (
         <View style={styles.buttons}>
           <IconButton
+            color="onBrand"
             icon="magnify-minus-outline"
-            label={t('camera.zoomOut')}
+            label={t('common.zoomOut')}
             onPress={() => zoomBy(1 / STEP_FACTOR)}
           />
           <IconButton
+            color="onBrand"
             icon="magnify-plus-outline"
-            label={t('camera.zoomIn')}
+            label={t('common.zoomIn')}
             onPress={() => zoomBy(STEP_FACTOR)}
           />
         </View>
@@ -109,7 +116,7 @@ export function ZoomView({ isEnabled, children }) {
 
 const createStyles = ({ colors, spacing, radius }) => ({
   viewport: { flex: 1, overflow: 'hidden' },
-  // The web view would otherwise take the touches.
+  // A web view would otherwise take the touches.
   content: { flex: 1, pointerEvents: 'none' },
   buttons: {
     position: 'absolute',
