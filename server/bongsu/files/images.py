@@ -1,18 +1,16 @@
 """Image checks and conversions. They judge the bytes, never a file name or a content type."""
 
 import asyncio
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from io import BytesIO
-from typing import TypeVar
 
 from PIL import ExifTags, Image, ImageOps
 
 from bongsu.errors import InvalidRequestError, PayloadTooLargeError
 from bongsu.limits import MAX_IMAGE_BYTES
-
-Result = TypeVar("Result")
+from bongsu.process_pool import run_in_process
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
@@ -21,9 +19,6 @@ MAX_JPEG_SIDE = 65_500
 MAX_FLOOR_PLAN_SIDE = 4096
 JPEG_QUALITY = 85
 EXTENSION_BY_FORMAT = {"JPEG": "jpg", "PNG": "png"}
-
-# A decoded image takes up to 200 MB, so the thread count bounds memory as well as CPU use.
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="images")
 
 
 @dataclass(frozen=True)
@@ -43,28 +38,36 @@ class EncodedImage:
 
 async def decode_image(content: bytes, *, field: str) -> ImageInfo:
     """Check that `content` is a complete image within the limits. Errors name `field`."""
+    # A thread, so that an alarm's snapshot doesn't queue behind PDFs in the process pool.
+    return await asyncio.to_thread(_decode_image, content, field)
 
-    def decode(image: Image.Image) -> ImageInfo:
+
+async def convert_to_jpeg(content: bytes, *, field: str, max_width: int) -> EncodedImage:
+    """Return an upright JPEG without EXIF data, at most `max_width` pixels wide."""
+    return await run_in_process(_convert_to_jpeg, content, field, max_width)
+
+
+async def convert_floor_plan(content: bytes, *, field: str) -> EncodedImage:
+    """Return an upright, opaque JPEG or PNG that a phone can draw: `content` itself if it is."""
+    return await asyncio.to_thread(_convert_floor_plan, content, field)
+
+
+def _decode_image(content: bytes, field: str) -> ImageInfo:
+    with _open_image(content, field) as image:
         info = ImageInfo(_get_format(image), image.width, image.height)
         # Decoding a JPEG at its smallest scale still reads every byte.
         image.draft(None, (1, 1))
         image.load()
         return info
 
-    return await _process_image(content, field, decode)
+
+def _convert_to_jpeg(content: bytes, field: str, max_width: int) -> EncodedImage:
+    with _open_image(content, field) as image:
+        return _encode_image(image, "JPEG", (max_width, MAX_JPEG_SIDE))
 
 
-async def convert_to_jpeg(content: bytes, *, field: str, max_width: int) -> EncodedImage:
-    """Return an upright JPEG without EXIF data, at most `max_width` pixels wide."""
-    return await _process_image(
-        content, field, lambda image: _encode_image(image, "JPEG", (max_width, MAX_JPEG_SIDE))
-    )
-
-
-async def convert_floor_plan(content: bytes, *, field: str) -> EncodedImage:
-    """Return an upright, opaque JPEG or PNG that a phone can draw: `content` itself if it is."""
-
-    def convert(image: Image.Image) -> EncodedImage:
+def _convert_floor_plan(content: bytes, field: str) -> EncodedImage:
+    with _open_image(content, field) as image:
         image.load()
         output_format = "JPEG" if _get_format(image) == "JPEG" else "PNG"
         if (
@@ -77,23 +80,17 @@ async def convert_floor_plan(content: bytes, *, field: str) -> EncodedImage:
             return EncodedImage(content, EXTENSION_BY_FORMAT[output_format], *image.size)
         return _encode_image(image, output_format, (MAX_FLOOR_PLAN_SIDE, MAX_FLOOR_PLAN_SIDE))
 
-    return await _process_image(content, field, convert)
 
-
-async def _process_image(
-    content: bytes, field: str, operation: Callable[[Image.Image], Result]
-) -> Result:
+@contextmanager
+def _open_image(content: bytes, field: str) -> Iterator[Image.Image]:
+    """Check the limits, and turn a decoding failure in the block into an API error."""
     if len(content) > MAX_IMAGE_BYTES:
-        raise PayloadTooLargeError(f"{field} is larger than {MAX_IMAGE_BYTES} bytes.")
-
-    def run_operation() -> Result:
+        raise PayloadTooLargeError(f"{field} is larger than {MAX_IMAGE_BYTES} bytes")
+    try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            return operation(image)
-
-    try:
-        return await asyncio.get_running_loop().run_in_executor(_executor, run_operation)
+            yield image
     except Image.DecompressionBombError:
         raise InvalidRequestError(field, "Image has more than 50 megapixels") from None
     except Exception as error:  # Pillow's parsers raise many exception types for corrupt data.
