@@ -66,10 +66,13 @@ export function useDeleteInspection() {
   const { store, queryClient } = runtime
   return useMutation({
     async mutationFn(id) {
-      if (id in selectQueue(store.getState())) store.dispatch(inspectionDiscarded(id))
-      else await deleteInspection(runtime, id)
+      if (id in selectQueue(store.getState())) {
+        store.dispatch(inspectionDiscarded(id))
+      } else {
+        await deleteInspection(runtime, id)
+        evictInspection(queryClient, id)
+      }
       store.dispatch(draftRemoved(id))
-      evictInspection(queryClient, id)
     }
   })
 }

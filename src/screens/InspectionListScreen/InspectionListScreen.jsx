@@ -41,6 +41,7 @@ export function InspectionListScreen({ navigation, route }) {
       siteId={siteId}
       query={query}
       records={records}
+      hasDrafts={drafts.length > 0}
       header={
         <View style={styles.header}>
           {isLoaded && <MonthStatusCard records={records} today={today} hasMore={query.hasNextPage} />}

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux'
 
 import { listRecords } from '../../api/inspectionCache'
 import { useInspections } from '../../api/inspections'
-import { selectDrafts, selectQueue } from '../../store/inspections'
+import { selectDrafts, selectPendingDeletionIds, selectQueue } from '../../store/inspections'
 import { selectUser } from '../../store/session'
 import { buildQueuedRecord, buildSentRecord } from '../components/inspections/records'
 
@@ -13,6 +13,7 @@ export function useSiteInspections(siteId) {
   const user = useSelector(selectUser)
   const queue = useSelector(selectQueue)
   const drafts = useSelector(selectDrafts)
+  const discardedIds = useSelector(selectPendingDeletionIds)
   // After removal from the site, only the user's own unsent work remains visible.
   const listData = query.error?.status === 404 ? undefined : query.data
 
@@ -22,10 +23,10 @@ export function useSiteInspections(siteId) {
       .map((entry) => buildQueuedRecord(entry, user))
       .reverse()
     const sentRecords = listRecords(listData)
-      .filter(({ id }) => !(id in queue))
+      .filter(({ id }) => !(id in queue) && !discardedIds.includes(id))
       .map(buildSentRecord)
     return [...queuedRecords, ...sentRecords].sort((a, b) => Date.parse(b.date) - Date.parse(a.date))
-  }, [listData, queue, siteId, user])
+  }, [discardedIds, listData, queue, siteId, user])
 
   return { query, records, drafts: Object.values(drafts).filter(({ content }) => content.siteId === siteId) }
 }

@@ -64,8 +64,6 @@ export const ChecklistItem = memo(function ChecklistItem({ control, index, onRem
           control={control}
           name={`items.${index}.action`}
           label={t('inspections.form.action')}
-          isLabelHidden
-          placeholder={t('inspections.form.action')}
           multiline
           characterLimit={MAX_ITEM_TEXT_LENGTH}
           style={styles.detail}
@@ -80,5 +78,5 @@ const createStyles = ({ spacing, minTargetSize }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   label: { flex: 1, justifyContent: 'center', minHeight: minTargetSize, paddingVertical: spacing.md },
   labelField: { flex: 1, paddingVertical: spacing.md },
-  detail: { marginTop: spacing.sm }
+  detail: { marginTop: spacing.md }
 })

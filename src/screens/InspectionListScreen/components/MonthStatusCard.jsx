@@ -68,7 +68,9 @@ export function MonthStatusCard({ records, today, hasMore }) {
         })}
         style={styles.summary}
       />
-      {knownMonths.length > 1 && <View style={styles.months}>{knownMonths.map(renderMonth)}</View>}
+      {records.length > 0 && knownMonths.length > 1 && (
+        <View style={styles.months}>{knownMonths.map(renderMonth)}</View>
+      )}
     </ListGroup>
   )
 }

@@ -10,7 +10,7 @@ import { ScreenList } from '../../components/ScreenList'
 import { InspectionRow } from './InspectionRow'
 
 /** The paginated records, grouped by month. Each month's header shares its report. */
-export function RecordList({ siteId, query, records, header }) {
+export function RecordList({ siteId, query, records, hasDrafts, header }) {
   const { t, i18n } = useTranslation()
   const styles = useStyles(createStyles)
   const [report, setReport] = useState(null)
@@ -63,7 +63,7 @@ export function RecordList({ siteId, query, records, header }) {
         onEndReached={handleEndReached}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query.data && (
+          !hasDrafts && (
             <EmptyState
               icon="clipboard-check-outline"
               title={t('inspections.list.emptyTitle')}
