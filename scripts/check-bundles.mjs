@@ -33,7 +33,8 @@ function buildBundle(platform) {
     '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`
   ])
   runCommand(HERMESC_PATH, [
     '-emit-binary',

@@ -11,17 +11,19 @@ export function isAlertResolved(alarm) {
 
 /** Whether an open `alarm` that this phone has missed still deserves an alert at the timestamp `now`. */
 export function isAlertDue(alarm, now) {
-  if (alarm.type === 'fire') return isPossibleFire(alarm)
+  if (isPossibleFire(alarm)) return true
   return alarm.status === 'active' && now - Date.parse(alarm.occurredAt) < MAX_FAULT_AGE_MS
 }
 
 /** @returns {import('../services/notificationInterfaces').PushMessage} */
 export function createAlarmMessage(t, site, alarm) {
   const { zone } = alarm
+  // A fault can be confirmed as a real fire too.
+  const isRealFire = alarm.outcome === 'real_fire'
   return {
     notificationId: alarm.notificationId,
-    type: alarm.type,
-    title: t(`notifications.titles.${alarm.outcome === 'real_fire' ? 'realFire' : alarm.type}`, {
+    type: isRealFire ? 'fire' : alarm.type,
+    title: t(`notifications.titles.${isRealFire ? 'realFire' : alarm.type}`, {
       siteName: site.name
     }),
     body: joinParts(zone.floor, zone.name, t('common.zoneNumber', { number: zone.number })),

@@ -42,6 +42,7 @@ function listChecks({ phone, sites, isConnected }) {
 
 function getVerdict(failedChecks) {
   if (failedChecks.some((check) => check.isBlocking)) return 'blocked'
+  if (failedChecks.some((check) => check.id === 'background')) return 'foregroundOnly'
   return failedChecks.length > 0 ? 'atRisk' : 'ready'
 }
 

@@ -64,6 +64,16 @@ test.each([
   expect(await listAlertsAtLaunch({ openAlarms: [buildAlarm(overrides)] })).toEqual([])
 })
 
+test('a fault confirmed as a real fire while disconnected alerts as a fire', async () => {
+  const app = await renderApp()
+  const realFire = { type: 'fault', status: 'confirmed', outcome: 'real_fire', notificationId: 'real-fire-1' }
+
+  await changeWhileOffline(app, buildOpenAlarmHandler(realFire))
+
+  await waitForShade(app, ['real-fire-1'])
+  expect(await app.services.notifier.listDisplayedMessages()).toMatchObject([{ type: 'fire' }])
+})
+
 test('a fire on a muted site does not alert', async () => {
   const membership = buildMembership({ notifyEnabled: false })
 

@@ -2,14 +2,8 @@ import { cancelMatchingNotifications } from '../notifications/cancelNotification
 import { createPresenter } from '../notifications/createPresenter'
 import { startAcknowledgements } from '../notifications/startAcknowledgements'
 import { startAlarmReconciliation } from '../notifications/startAlarmReconciliation'
+import { startBackgroundMonitoring } from '../notifications/startBackgroundMonitoring'
 import { startSyncTask } from './startSyncTask'
-
-function startBackgroundMonitoring({ socket, services: { notifier } }) {
-  const reportConnection = () => notifier.enableMonitoring(socket.connected)
-  socket.on('connect', reportConnection).on('disconnect', reportConnection)
-  reportConnection()
-  return () => socket.off('connect', reportConnection).off('disconnect', reportConnection)
-}
 
 /** Session task: turns pushes and open alarms into notifications. */
 export function startNotifications(runtime) {

@@ -3,7 +3,8 @@
  *
  * @typedef {object} PushMessage
  * @property {string} notificationId
- * @property {'fire' | 'fault' | 'receiver_offline' | 'test'} type
+ * @property {'fire' | 'fault' | 'receiver_offline' | 'test' | 'connection_lost'} type The app itself
+ *   raises the last one.
  * @property {string} title
  * @property {string} body
  * @property {object} data For a fire or a fault: siteId, siteName, addressText, alarmId, zoneNumber,
@@ -43,7 +44,8 @@
  *
  * @typedef {object} Notifier
  * @property {'android' | 'ios'} platform
- * @property {(message: PushMessage, soundId: string) => Promise<void>} displayMessage
+ * @property {(message: PushMessage, soundId?: string) => Promise<void>} displayMessage A fire and a test
+ *   need `soundId`.
  * @property {() => Promise<PushMessage[]>} listDisplayedMessages
  * @property {(notificationIds: string[]) => Promise<void>} cancelNotifications
  * @property {PushService['onOpen']} subscribeToTaps

@@ -47,7 +47,7 @@ describe.each([
   [
     'Allow Critical Alerts',
     { platform: 'ios', deviceSettings: { canBypassDoNotDisturb: false } },
-    'It might not',
+    'Not while it is locked',
     'notifications'
   ],
   ['Remove the restriction', { deviceSettings: { isBatteryUnrestricted: false } }, 'It might not', 'battery']

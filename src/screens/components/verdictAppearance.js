@@ -2,5 +2,6 @@
 export const VERDICT_APPEARANCE = {
   ready: { icon: 'bell-check-outline', tone: 'primary' },
   atRisk: { icon: 'bell-alert-outline', tone: 'fault' },
+  foregroundOnly: { icon: 'bell-sleep-outline', tone: 'fault' },
   blocked: { icon: 'bell-off-outline', tone: 'fire' }
 }

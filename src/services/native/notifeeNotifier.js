@@ -61,6 +61,8 @@ function createAndroidMethods() {
       finishMonitoringTask = resolve
     })
   AppRegistry.registerHeadlessTask('BongsuMonitoring', () => runMonitoringTask)
+  // A fire notification can outlive the process that displayed it.
+  BongsuAlerts.startSoundWatchdog()
 
   const settingsOpeners = {
     notifications: () => notifee.openNotificationSettings(),

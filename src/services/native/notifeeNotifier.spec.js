@@ -72,6 +72,7 @@ describe('on Android', () => {
 
   test('a fire starts the sound watchdog', async () => {
     const { notifier, nativeModules } = loadNotifier('android')
+    nativeModules.BongsuAlerts.startSoundWatchdog.mockClear()
 
     await notifier.displayMessage(FIRE, 'bell')
 

@@ -35,6 +35,7 @@ export function SoundPicker() {
           />
         ))}
       </ListGroup>
+      <Footnote>{t('settings.soundHint')}</Footnote>
       <Button
         variant="tonal"
         isCompact
@@ -43,7 +44,6 @@ export function SoundPicker() {
         onPress={isPlaying ? stopPreview : () => startPreview(selectedSoundId)}
       />
       {status === 'failed' && <Notice icon="volume-off" message={t('settings.previewFailed')} />}
-      <Footnote>{t('settings.soundHint')}</Footnote>
     </>
   )
 }
