@@ -9,7 +9,8 @@ from typing import TypeVar, TypeVarTuple
 from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
 
 MAX_WORKER_COUNT = 2
-WORKER_NICENESS = 19
+# Low enough to yield to the API process, and high enough not to starve on a busy host.
+WORKER_NICENESS = 10
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -18,7 +19,7 @@ _worker_limiter = CapacityLimiter(MAX_WORKER_COUNT)
 
 
 async def run_in_process(function: Callable[[*Arguments], Result], *args: *Arguments) -> Result:
-    """Call `function(*args)` in a reusable worker process of the lowest scheduling priority.
+    """Call `function(*args)` in a reusable worker process of low scheduling priority.
 
     `function`, `args`, the result and any exception must be picklable. `function` is called again
     if its worker dies, so it must have no side effects.
@@ -34,5 +35,6 @@ async def run_in_process(function: Callable[[*Arguments], Result], *args: *Argum
 def _call_with_low_priority(
     function: Callable[[*Arguments], Result], args: tuple[*Arguments]
 ) -> Result:
-    os.setpriority(os.PRIO_PROCESS, 0, WORKER_NICENESS)
+    if os.getpriority(os.PRIO_PROCESS, 0) < WORKER_NICENESS:
+        os.setpriority(os.PRIO_PROCESS, 0, WORKER_NICENESS)
     return function(*args)

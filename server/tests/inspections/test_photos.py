@@ -1,6 +1,8 @@
 import asyncio
 from io import BytesIO
+from uuid import uuid4
 
+import httpx
 import pytest
 from PIL import ExifTags, Image
 
@@ -109,6 +111,24 @@ async def test_resent_fifth_photo_succeeds_without_a_duplicate(author, record):
 
     assert response.status_code == 200
     assert await author.get_photo_ids(record) == photo_ids
+
+
+async def test_upload_cut_midway_is_stored_once_when_resent(author, record, server_url):
+    photo_id = str(uuid4())
+    url = f"{server_url}/inspections/{record['id']}/photos/{photo_id}"
+    request = httpx.Request("PUT", url, headers=author.user.headers, files={"file": encode_image()})
+
+    async def stream_half_of_body():
+        body = request.read()
+        yield body[: len(body) // 2]
+        raise EOFError
+
+    async with httpx.AsyncClient(trust_env=False) as network_client:
+        with pytest.raises(EOFError):
+            await network_client.put(url, headers=request.headers, content=stream_half_of_body())
+    await author.put_photo(record, photo_id=photo_id)
+
+    assert await author.get_photo_ids(record) == [photo_id]
 
 
 async def test_deleted_photo_can_be_replaced(author, record):

@@ -3,6 +3,8 @@ from io import BytesIO
 import pytest
 from pypdf import PdfReader
 
+from tests.inspections.support import ITEMS
+
 
 async def get_pdf(inspection_client, path, **parameters):
     response = await inspection_client.send_request("GET", path, params=parameters)
@@ -74,6 +76,15 @@ async def test_every_page_says_that_it_is_not_an_official_form(author, record):
     pdf = await get_month_pdf(author, "2027-01")
 
     assert ["not an official form" in page.extract_text() for page in pdf.pages] == [True, True]
+
+
+async def test_every_page_of_a_record_names_its_date_and_performer(author):
+    record = await author.create_record(items=ITEMS * 20)
+
+    pdf = await get_record_pdf(author, record)
+
+    assert len(pdf.pages) > 1
+    assert all(f"9 January 2027 · {author.user.name}" in page.extract_text() for page in pdf.pages)
 
 
 async def test_month_report_covers_exactly_that_month(author):

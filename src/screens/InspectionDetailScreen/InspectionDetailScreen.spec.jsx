@@ -44,6 +44,22 @@ test('shows an edit once it is saved', async () => {
   expect(await screen.findByText('Battery replaced')).toBeOnTheScreen()
 })
 
+test('replaces a photo of a sent record', async () => {
+  const { server, services } = await openRecord({
+    photoDetails: [buildPhoto('photo-1'), buildPhoto('photo-2')]
+  })
+  services.photos.pickPhotos.mockResolvedValueOnce(['new.jpg'])
+  await pressButton('Edit')
+  await pressButton('Remove photo 1')
+  await pressButton('Take photo')
+  await pressButton('Save inspection')
+  await screen.findByText(/Edited/)
+  expect(server.records.get('inspection-1').photoDetails).toMatchObject([
+    { id: 'photo-2' },
+    expect.anything()
+  ])
+})
+
 test('keeps the input when an edit fails', async () => {
   const handlers = { 'PUT /inspections/{inspection_id}': createErrorResponse(500, 'internal_error') }
   await openRecord({}, { handlers })

@@ -5,7 +5,14 @@ from io import BytesIO
 
 from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
-from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageBreak, PageTemplate
+from reportlab.platypus import (
+    BaseDocTemplate,
+    Flowable,
+    Frame,
+    NextPageTemplate,
+    PageBreak,
+    PageTemplate,
+)
 
 from bongsu.inspections.report.content import Report
 from bongsu.inspections.report.elements import (
@@ -34,23 +41,28 @@ def render_report(report: Report) -> bytes:
     text = TRANSLATIONS[report.language]
     title = text["month_title"].format(report.month) if report.month else text["record_title"]
 
-    flowables: list[Flowable] = []
+    parts: list[tuple[str, list[Flowable]]] = []
     if report.month:
-        flowables += create_header(title, report)
-        flowables += [*create_month_summary(report.records, text), PageBreak()]
+        summary = create_month_summary(report.records, text)
+        parts.append((title, create_header(title, report) + summary))
     for record in report.records:
-        flowables += create_header(text["record_title"], report)
-        flowables += [*create_record(record, text), PageBreak()]
+        running_head = f"{text['date_format'].format(record.date)} · {record.performer_name}"
+        header = create_header(text["record_title"], report)
+        parts.append((running_head, header + create_record(record, text)))
 
-    frame_height = PAGE_HEIGHT - PAGE_MARGIN - FOOTER_HEIGHT
-    frame = Frame(
-        PAGE_MARGIN, FOOTER_HEIGHT, CONTENT_WIDTH, frame_height, leftPadding=0, rightPadding=0
-    )
+    page_templates: list[PageTemplate] = []
+    flowables: list[Flowable] = []
+    for index, (running_head, content) in enumerate(parts):
+        page_templates.append(_create_page_template(report, running_head))
+        if index > 0:
+            flowables += [NextPageTemplate(index), PageBreak()]
+        flowables += content
+
     output = BytesIO()
     BaseDocTemplate(
         output,
         pagesize=(PAGE_WIDTH, PAGE_HEIGHT),
-        pageTemplates=[PageTemplate(frames=[frame], onPage=partial(_decorate_page, report))],
+        pageTemplates=page_templates,
         title=f"{title} · {report.site_name}",
         author=report.site_name,
         subject=title,
@@ -61,7 +73,15 @@ def render_report(report: Report) -> bytes:
     return output.getvalue()
 
 
-def _decorate_page(report: Report, canvas: Canvas, _document: BaseDocTemplate) -> None:
+def _create_page_template(report: Report, running_head: str) -> PageTemplate:
+    height = PAGE_HEIGHT - PAGE_MARGIN - FOOTER_HEIGHT
+    frame = Frame(PAGE_MARGIN, FOOTER_HEIGHT, CONTENT_WIDTH, height, leftPadding=0, rightPadding=0)
+    return PageTemplate(frames=[frame], onPage=partial(_decorate_page, report, running_head))
+
+
+def _decorate_page(
+    report: Report, running_head: str, canvas: Canvas, _document: BaseDocTemplate
+) -> None:
     text = TRANSLATIONS[report.language]
     generated_at = text["generated_at"].format(
         text["time_format"].format(report.generated_at), report.generated_at.tzinfo
@@ -71,6 +91,7 @@ def _decorate_page(report: Report, canvas: Canvas, _document: BaseDocTemplate) -
     canvas.rect(0, PAGE_HEIGHT - TOP_BAND_HEIGHT, PAGE_WIDTH, TOP_BAND_HEIGHT, stroke=0, fill=1)
     canvas.setFillColor(ON_SURFACE_VARIANT)
     canvas.setFont(REGULAR_FONT, 7.5)
+    canvas.drawRightString(PAGE_WIDTH - PAGE_MARGIN, PAGE_HEIGHT - 34, running_head)
     canvas.drawString(PAGE_MARGIN, 44, text["disclaimer"])
     canvas.drawString(PAGE_MARGIN, 33, generated_at)
     canvas.drawRightString(PAGE_WIDTH - PAGE_MARGIN, 33, str(canvas.getPageNumber()))
