@@ -1,5 +1,6 @@
 import { openAlertScreen, restartWithNotifierState } from '../support/notifications'
 import { expect, goOffline, signIn, test } from '../support/screenshots'
+import { captureLoadStates } from './captureLoadStates'
 
 const LONG_SITE_NAME = 'Namsan Integrated Cold-Chain Logistics Centre, East Building'
 
@@ -28,6 +29,17 @@ test('notification settings without sites or permission', async ({ page, backend
   await page.getByRole('button', { name: t('notifications.settings.preview') }).click()
   await expect(page.getByText(t('notifications.settings.previewFailed'))).toBeVisible()
   await capture('notification-settings/empty')
+})
+
+test('notification settings while loading', async ({ page, manager, t, capture }) => {
+  async function openScreen() {
+    await signIn(page, manager)
+    await openAlertScreen(page, t, 'notificationSettings')
+  }
+  await captureLoadStates(
+    { page, t, capture },
+    { name: 'notification-settings', urlPattern: '**/sites', openScreen }
+  )
 })
 
 test('alert check of a ready phone', async ({ signedInPage: page, t, capture }) => {

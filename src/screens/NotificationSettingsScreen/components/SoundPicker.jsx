@@ -36,6 +36,7 @@ export function SoundPicker() {
         ))}
       </ListGroup>
       <Footnote>{t('settings.soundHint')}</Footnote>
+      {status === 'failed' && <Notice icon="volume-off" message={t('settings.previewFailed')} />}
       <Button
         variant="tonal"
         isCompact
@@ -43,7 +44,6 @@ export function SoundPicker() {
         label={t(isPlaying ? 'settings.stopPreview' : 'settings.preview')}
         onPress={isPlaying ? stopPreview : () => startPreview(selectedSoundId)}
       />
-      {status === 'failed' && <Notice icon="volume-off" message={t('settings.previewFailed')} />}
     </>
   )
 }
