@@ -97,6 +97,8 @@ class Hub:
         if not isinstance(token, str) or not token.isascii():
             raise SocketRefusedError("unauthorized")
 
+        # `Rooms` replaces the library's rooms, including the one that it creates for each socket.
+        await self.server.leave_room(socket_id, socket_id)
         read_version = None
         while read_version != self._access_version:
             read_version = self._access_version
