@@ -18,7 +18,7 @@ from bongsu.errors import (
     describe_errors,
 )
 from bongsu.health.router import router as health_router
-from bongsu.middleware import BodyLimitMiddleware
+from bongsu.middleware import BodyLimitMiddleware, NoStoreMiddleware
 from bongsu.realtime.hub import Hub
 from bongsu.receivers.report_queue import ReportQueue
 from bongsu.routers import ROUTERS
@@ -63,6 +63,7 @@ def create_app(settings: Settings | None = None, clock: Clock | None = None) -> 
     app.state.hub = hub = Hub(context)
     app.state.report_queue = ReportQueue(context)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     if context.settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

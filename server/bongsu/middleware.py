@@ -1,3 +1,4 @@
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -24,3 +25,18 @@ class BodyLimitMiddleware:
                 await send(message)
 
         await self.app(scope, receive, send_or_replace)
+
+
+class NoStoreMiddleware:
+    """Keeps site data out of the phone's HTTP cache, which sign-out cannot clear."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_default(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_default)
