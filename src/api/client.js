@@ -4,23 +4,26 @@ import createClient from 'openapi-fetch'
 import { ApiError } from './ApiError'
 
 const REQUEST_TIMEOUT_MS = 15_000
+const UPLOAD_TIMEOUT_MS = 120_000
+const PROXY_SIZE_REFUSAL = { code: 'payload_too_large', detail: 'A proxy refused the request body size.' }
 
-function reportUnreachable(detail) {
-  onlineManager.setOnline(false)
+function reportUnreachable(request, detail) {
+  // An upload can fail on a link that still carries a confirmation, so it must not disable Confirm.
+  if (!request.isUpload) onlineManager.setOnline(false)
   return new ApiError(0, { code: 'network', detail })
 }
 
 async function sendRequest(fetch, request) {
   const controller = new AbortController()
   const abortRequest = () => controller.abort()
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
+  const timer = setTimeout(abortRequest, request.isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS)
   request.signal?.addEventListener('abort', abortRequest)
   try {
     return await fetch(request, { signal: controller.signal })
   } catch (error) {
     // A request that its caller cancelled says nothing about the connection.
     if (request.signal?.aborted) throw error
-    throw reportUnreachable(`${request.method} request failed: ${error.message}`)
+    throw reportUnreachable(request, `${request.method} request failed: ${error.message}`)
   } finally {
     clearTimeout(timer)
   }
@@ -28,7 +31,8 @@ async function sendRequest(fetch, request) {
 
 /**
  * Creates the HTTP client. Its calls resolve to `{ data }` or throw an ApiError, and every outcome
- * updates `onlineManager`: the app is online exactly when the server answers.
+ * updates `onlineManager`: the app is online exactly when the server answers. A call that passes
+ * `isUpload: true` has a longer timeout, and its failure leaves the app online.
  *
  * @returns {import('openapi-fetch').Client<import('./schema').paths>}
  */
@@ -47,8 +51,8 @@ export function createApiClient({ baseUrl, fetch, getToken, onUnauthorized }) {
     }
 
     // An error without the API's body comes from a proxy or a captive portal.
-    const body = await response.json().catch(() => null)
-    if (!body?.code) throw reportUnreachable(`Status ${response.status} did not come from the API.`)
+    const body = await response.json().catch(() => (response.status === 413 ? PROXY_SIZE_REFUSAL : null))
+    if (!body?.code) throw reportUnreachable(request, `Status ${response.status} did not come from the API.`)
 
     onlineManager.setOnline(true)
     if (response.status === 401 && token) onUnauthorized()

@@ -32,6 +32,18 @@ test("marks the app offline on a proxy's error page", async () => {
   expect(onlineManager.isOnline()).toBe(false)
 })
 
+test('stays online when an upload times out', async () => {
+  const result = createClient(withholdResponse).requestUser({ isUpload: true })
+  await jest.advanceTimersByTimeAsync(120_000)
+  await result
+  expect(onlineManager.isOnline()).toBe(true)
+})
+
+test("reports a proxy's size limit as a refusal", async () => {
+  const error = await createClient(new Response('<h1>Too Large</h1>', { status: 413 })).requestUser()
+  expect(error).toMatchObject({ status: 413, code: 'payload_too_large' })
+})
+
 test('marks the app online on a refusal from the API', async () => {
   onlineManager.setOnline(false)
   await createClient(createErrorResponse(404, 'not_found')).requestUser()

@@ -6,6 +6,7 @@ import {
   buildAlarm,
   buildPage,
   buildSiteSummary,
+  CONFIRMED,
   renderAlarm,
   renderApp,
   setAppState
@@ -118,6 +119,21 @@ describe('after a cold start', () => {
   test('adds the date to older cached data', async () => {
     await restartApp(new Date(2027, 0, 10, 0, 30), { isOffline: true })
     expect(screen.getByText('Offline, data from 9 Jan, 03:12')).toBeOnTheScreen()
+  })
+
+  test('prefers a correction in the site list to the cached non-fire', async () => {
+    const { services } = await renderAlarm({ alarm: CONFIRMED })
+    await advanceTime(3000)
+    const correctedAlarm = buildAlarm({ ...CONFIRMED, outcome: 'real_fire' })
+    await renderApp({
+      services,
+      route: ['AlarmDetail', { alarmId: 'alarm-1' }],
+      handlers: {
+        'GET /sites': buildPage([buildSiteSummary({ openAlarms: [correctedAlarm] })]),
+        'GET /alarms/{alarm_id}': withholdResponse
+      }
+    })
+    expect(await screen.findByText('Real fire')).toBeOnTheScreen()
   })
 
   test('shows a cached alarm with its floor plan, also when its last refetch had failed', async () => {

@@ -55,6 +55,12 @@ export function createRuntime(services) {
   })
   const socket = createSocket({ baseUrl, io: services.io, getToken })
 
+  /** Unlike `persistor.flush`, this rejects when the write to secure storage has failed. */
+  async function flushStore() {
+    await persistor.flush()
+    await secureStorage.waitForWrites()
+  }
+
   /** Restores the stored state and session. Resolves to the function that stops the runtime. */
   async function startRuntime() {
     // Reachability is decided by our own server, so NetInfo's probe of a third-party host is off.
@@ -72,6 +78,6 @@ export function createRuntime(services) {
     }
   }
 
-  const runtime = { services, store, persistor, queryClient, session, api, socket, startRuntime }
+  const runtime = { services, store, persistor, queryClient, session, api, socket, flushStore, startRuntime }
   return runtime
 }

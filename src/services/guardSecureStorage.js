@@ -8,7 +8,7 @@ const READ_RETRY_INTERVAL_MS = 1000
  * value. A read is retried until it succeeds, so a failure is never mistaken for an absent value.
  * Writes wait, in order, until the app is active.
  *
- * @returns {import('./interfaces').KeyValueStorage}
+ * @param {import('./interfaces').KeyValueStorage} secureStorage
  */
 export function guardSecureStorage(secureStorage) {
   let lastWrite = Promise.resolve()
@@ -30,6 +30,8 @@ export function guardSecureStorage(secureStorage) {
 
   return {
     getItem,
+    /** Settles as the most recent write does. */
+    waitForWrites: () => lastWrite,
     setItem: (key, value) => enqueueWrite(() => secureStorage.setItem(key, value)),
     // The iOS keychain rejects the removal of an absent key.
     removeItem: (key) =>

@@ -9,7 +9,7 @@ from bongsu.files.dependencies import Signer, Storage
 router = APIRouter(tags=["files"])
 
 FILE_HEADERS = {
-    "Cache-Control": "private, max-age=3600, immutable",
+    "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
 }
 

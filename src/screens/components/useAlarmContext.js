@@ -17,7 +17,7 @@ function buildNotifiedAlarm({ type, data }) {
 /** What the phone knows of an alarm without its own request, and when it learnt that. */
 function findKnownAlarm(sitesQuery, { alarmId, summary, notification }) {
   const listedAlarm = sitesQuery.data?.flatMap((site) => site.openAlarms).find(({ id }) => id === alarmId)
-  if (listedAlarm) return { alarm: listedAlarm, updatedAt: sitesQuery.dataUpdatedAt }
+  if (listedAlarm) return { alarm: listedAlarm, updatedAt: sitesQuery.dataUpdatedAt, isListed: true }
 
   const alarm = summary ?? (notification && buildNotifiedAlarm(notification))
   return alarm && { alarm, updatedAt: Date.parse(alarm.closedAt ?? alarm.occurredAt) }
@@ -40,7 +40,12 @@ export function useAlarmContext(routeParams) {
   const dashboard = useDashboard(siteId).data
 
   function buildAlarmQuery() {
-    if (fetchedQuery.data || !known) return fetchedQuery
+    if (!known) return fetchedQuery
+    if (fetchedQuery.data) {
+      // The site list can hold a correction that was made while this alarm's query was inactive.
+      const isListNewer = known.isListed && known.updatedAt > fetchedQuery.dataUpdatedAt
+      return isListNewer ? { ...fetchedQuery, data: { ...fetchedQuery.data, ...known.alarm } } : fetchedQuery
+    }
     const floorPlan = dashboard?.site.floorPlans.find(({ floor }) => floor === known.alarm.zone.floor)
     const site = listedSite ?? known.alarm.site ?? { id: siteId }
     return {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useCallback, useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, AppState, Pressable } from 'react-native'
 import { trigger as triggerHaptic } from 'react-native-haptic-feedback'
@@ -14,6 +14,9 @@ import { useStyles } from '../../../styles'
 import { Icon, Text } from '../../../ui'
 
 const HOLD_DURATION_MS = 2000
+// The hold ends with a timer of its own, so a release queued behind a stalled JavaScript thread is
+// handled before the hold completes.
+const FINAL_INTERVAL_MS = 200
 const TRACK_COLOR = '#6B1218'
 
 // The fill shows the time left, so it also runs with reduced motion, where it would otherwise start full.
@@ -27,32 +30,46 @@ export function HoldButton({ onComplete }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const [isHeld, setIsHeld] = useState(false)
+  const timer = useRef(null)
   const progress = useSharedValue(0)
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }))
 
-  const completeHold = useEffectEvent(() => {
+  const cancelHold = useCallback(() => {
+    clearTimeout(timer.current)
+    progress.set(0)
     setIsHeld(false)
+  }, [progress])
+
+  // A layout effect cleans up in the commit that unmounts the button, before any timer can run.
+  useLayoutEffect(() => {
+    const appStateSubscription = AppState.addEventListener('change', cancelHold)
+    return () => {
+      appStateSubscription.remove()
+      cancelHold()
+    }
+  }, [cancelHold])
+
+  function completeHold() {
+    cancelHold()
     triggerHaptic('notificationSuccess')
     onComplete()
-  })
+  }
 
-  useEffect(() => {
-    if (!isHeld) return undefined
+  // Every touch starts from zero, because rapid taps suppress Pressable's onPressOut.
+  function startHold() {
+    cancelHold()
+    setIsHeld(true)
     triggerHaptic('impactMedium')
     progress.set(withTiming(1, FILL_ANIMATION))
-    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS)
-    const appStateSubscription = AppState.addEventListener('change', () => setIsHeld(false))
-    return () => {
-      clearTimeout(timer)
-      appStateSubscription.remove()
-      progress.set(0)
-    }
-  }, [isHeld, progress])
+    timer.current = setTimeout(() => {
+      timer.current = setTimeout(completeHold, FINAL_INTERVAL_MS)
+    }, HOLD_DURATION_MS - FINAL_INTERVAL_MS)
+  }
 
   function handleAccessibilityAction({ nativeEvent }) {
     if (nativeEvent.actionName !== 'startCountdown') return
     AccessibilityInfo.announceForAccessibility(t('reset.hold.countdown-a11y'))
-    setIsHeld(true)
+    startHold()
   }
 
   return (
@@ -62,8 +79,10 @@ export function HoldButton({ onComplete }) {
       accessibilityHint={t('reset.hold.hint-a11y')}
       accessibilityActions={[{ name: 'startCountdown', label: t('reset.hold.action-a11y') }]}
       onAccessibilityAction={handleAccessibilityAction}
-      onPressIn={() => setIsHeld(true)}
-      onPressOut={() => setIsHeld(false)}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
+      onTouchEnd={cancelHold}
+      onTouchCancel={cancelHold}
       style={styles.button}
     >
       <Animated.View style={[styles.fill, fillStyle]} />

@@ -40,6 +40,12 @@ test('sends one reset, however long the button is held', async () => {
   ])
 })
 
+test('sends nothing for rapid taps, whose releases Pressable does not report', async () => {
+  const { getResetRequests } = await openSheet()
+  for (let tapIndex = 0; tapIndex < 20; tapIndex += 1) await holdButton(120)
+  expect(getResetRequests()).toEqual([])
+})
+
 test('lets a screen reader start the reset from its actions', async () => {
   const { getResetRequests } = await openSheet()
   fireEvent(getHoldButton(), 'accessibilityAction', { nativeEvent: { actionName: 'startCountdown' } })
