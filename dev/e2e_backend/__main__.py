@@ -1,4 +1,7 @@
-"""Starts a temporary stack, prints its URLs as one JSON line, and runs until stdin closes."""
+"""Starts a temporary stack, prints its URLs as one JSON line, and runs until stdin closes.
+
+The one argument selects the server: `real` or `fake`.
+"""
 
 import asyncio
 import json

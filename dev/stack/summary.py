@@ -9,7 +9,7 @@ from dev.seed.members import MEMBERS
 from dev.stack.addresses import Addresses
 
 SERVICE_DESCRIPTIONS = {
-    "preview": ("App in the browser", ""),
+    "preview": ("App in the browser", "the first load takes a minute"),
     "mail": ("Mail", "sign-in codes arrive here"),
     "gateway": ("Fake gateway", "raise a fire or a fault here"),
     "api": ("API", ""),
