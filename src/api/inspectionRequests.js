@@ -25,7 +25,7 @@ async function uploadPhoto({ api, services }, path, photoNumber) {
   const body = new FormData()
   body.append('file', formPart)
   try {
-    return (await api.PUT(PHOTO_PATH, { params: { path }, body })).data
+    return (await api.PUT(PHOTO_PATH, { params: { path }, body, isUpload: true })).data
   } catch (error) {
     const code = PHOTO_ERROR_CODES[error.code]
     throw code ? new ApiError(error.status, { code, detail: error.message, photoNumber }) : error
@@ -54,15 +54,15 @@ async function syncPhotos(runtime, storedRecord, photoIds, onProgress) {
 }
 
 /**
- * Sends a queue entry and resolves to the stored record. A repeat resumes at the first missing photo.
+ * Sends a new record and resolves to the stored one. A repeat resumes at the first missing photo.
  *
- * @param {import('../store/inspections').QueueEntry} entry
+ * @param {import('../tools/inspections').InspectionContent} content
  */
-export async function createInspection(runtime, entry, onProgress) {
-  const { photoIds, ...body } = entry.content
+export async function createInspection(runtime, content, onProgress) {
+  const { photoIds, ...body } = content
   const { data } = await runtime.api.POST('/inspections', { body }).catch(rethrowRecordError)
   // A resend returns what an earlier attempt stored, which lacks the edits made since.
-  const isOutdated = entry.editCount > 0 && serializeFields(data) !== serializeFields(body)
+  const isOutdated = serializeFields(data) !== serializeFields(body)
   return syncPhotos(runtime, isOutdated ? await putRecord(runtime.api, body) : data, photoIds, onProgress)
 }
 

@@ -42,21 +42,29 @@ export function useInspection({ siteId, id, enabled }) {
 /** Queues a new or unsent record. Changes to a sent record go straight to the server. */
 export function useSaveInspection() {
   const runtime = useRuntime()
-  const { store, persistor, queryClient } = runtime
-  const setProgress = (id, progress) => store.dispatch(progressChanged({ id, progress }))
+  const { store, queryClient } = runtime
+
+  async function saveToQueue(content) {
+    store.dispatch(inspectionQueued(content))
+    store.dispatch(draftRemoved(content.id))
+    await runtime.flushStore().catch((cause) => {
+      throw Object.assign(new Error('The inspection queue was not stored.', { cause }), {
+        code: 'storage_failed'
+      })
+    })
+  }
+
+  async function saveToServer(content) {
+    const setProgress = (progress) => store.dispatch(progressChanged({ id: content.id, progress }))
+    const record = await updateInspection(runtime, content, setProgress).finally(() => setProgress(null))
+    await cacheInspection(queryClient, record)
+    store.dispatch(draftRemoved(content.id))
+  }
 
   return useMutation({
     /** @param {import('../store/inspections').InspectionDraft} draft */
-    async mutationFn({ content, isNew }) {
-      if (isNew || content.id in selectQueue(store.getState())) {
-        store.dispatch(inspectionQueued(content))
-      } else {
-        const update = updateInspection(runtime, content, (progress) => setProgress(content.id, progress))
-        await cacheInspection(queryClient, await update.finally(() => setProgress(content.id, null)))
-      }
-      store.dispatch(draftRemoved(content.id))
-      await persistor.flush()
-    }
+    mutationFn: ({ content, isNew }) =>
+      isNew || content.id in selectQueue(store.getState()) ? saveToQueue(content) : saveToServer(content)
   })
 }
 

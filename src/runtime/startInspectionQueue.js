@@ -18,7 +18,7 @@ async function sendEntry(runtime, id, signal) {
   const { store, queryClient } = runtime
   const entry = selectQueue(store.getState())[id]
   if (!entry || entry.refusal) return
-  const { editCount } = entry
+  const { content, editCount } = entry
 
   function handleProgress(progress) {
     if (signal.aborted) throw new Error(`The session ended while inspection ${id} was being sent.`)
@@ -26,7 +26,7 @@ async function sendEntry(runtime, id, signal) {
   }
 
   try {
-    await cacheInspection(queryClient, await createInspection(runtime, entry, handleProgress))
+    await cacheInspection(queryClient, await createInspection(runtime, content, handleProgress))
     store.dispatch(inspectionSent({ id, editCount }))
   } catch (error) {
     if (!REFUSAL_STATUSES.includes(error.status)) throw error

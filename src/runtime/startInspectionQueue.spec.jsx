@@ -205,6 +205,13 @@ describe('when the session ends', () => {
     expect(readStorage(app.services.secureStorage)).not.toContain('Pump room')
   })
 
+  test('Sign out warns about unsent records', async () => {
+    const { services } = await renderWithUnsentRecord()
+    await renderInspections({ services, isOffline: true, route: ['Tabs', { screen: 'More' }] })
+    await pressButton(/Sign out/)
+    expect(await screen.findByText("1 inspection hasn't been sent and will be erased.")).toBeOnTheScreen()
+  })
+
   test('signing out erases the records and their photos', async () => {
     const { runtime, services } = await renderWithUnsentRecord()
     await act(() => runtime.session.endSession('signedOut'))

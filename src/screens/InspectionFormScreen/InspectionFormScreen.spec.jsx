@@ -111,6 +111,14 @@ describe('photos', () => {
   })
 })
 
+test("keeps the form open when the phone's storage is full", async () => {
+  const { services } = await openValidForm({ isOffline: true })
+  jest.spyOn(services.secureStorage, 'setItem').mockRejectedValue(new Error('ENOSPC'))
+  await pressButton('Save inspection')
+  expect(await screen.findByText(/Couldn't save on this phone/)).toBeOnTheScreen()
+  expect(screen.getByLabelText('Item 1')).toHaveDisplayValue('Pump')
+})
+
 describe('draft', () => {
   test('survives a restart with its results, note and photos', async () => {
     const app = await openValidForm()

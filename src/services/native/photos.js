@@ -1,9 +1,9 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer'
-import { Platform } from 'react-native'
 import BlobUtil from 'react-native-blob-util'
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker'
 
 import { MAX_PHOTO_SIDE } from '../inspectionInterfaces'
+import { createPrivateDirectory } from './createPrivateDirectory'
 
 const JPEG_QUALITY = 80
 
@@ -12,12 +12,6 @@ const { fs } = BlobUtil
 const PHOTO_DIRECTORY = `${fs.dirs.DocumentDir}/inspection-photos`
 
 const getPhotoPath = (photoId) => `${PHOTO_DIRECTORY}/${photoId}.jpg`
-
-async function createPhotoDirectory() {
-  if (await fs.exists(PHOTO_DIRECTORY)) return
-  await fs.mkdir(PHOTO_DIRECTORY)
-  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(PHOTO_DIRECTORY)
-}
 
 /** @type {import('../inspectionInterfaces').PhotoService} */
 export const photos = {
@@ -44,7 +38,7 @@ export const photos = {
       keepMetadata,
       { onlyScaleDown: true }
     )
-    await createPhotoDirectory()
+    await createPrivateDirectory(PHOTO_DIRECTORY)
     await fs.mv(resized.path, getPhotoPath(photoId))
   },
 

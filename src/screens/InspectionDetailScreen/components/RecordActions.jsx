@@ -10,7 +10,7 @@ import { useStyles } from '../../../styles'
 import { extractContent } from '../../../tools/inspections'
 import { useDateFormat } from '../../../tools/useDateFormat'
 import { Button, Text } from '../../../ui'
-import { ReportSheet } from '../../components/inspections/ReportSheet'
+import { ReportDialog } from '../../components/inspections/ReportDialog'
 
 export function RecordActions({ record, isAuthor }) {
   const { t } = useTranslation()
@@ -63,12 +63,12 @@ export function RecordActions({ record, isAuthor }) {
           />
         )}
       </View>
-      <ReportSheet
+      <ReportDialog
         isVisible={isReportVisible}
         siteId={record.siteId}
         inspectionId={record.id}
         period={record.date}
-        subtitle={formatLongDate(record.date)}
+        message={formatLongDate(record.date)}
         onClose={() => setIsReportVisible(false)}
       />
     </>

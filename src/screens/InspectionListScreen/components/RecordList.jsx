@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useStyles } from '../../../styles'
 import { formatMonth, getMonth } from '../../../tools/months'
 import { Button, EmptyState, ListGroupItem, SectionHeader } from '../../../ui'
-import { ReportSheet } from '../../components/inspections/ReportSheet'
+import { ReportDialog } from '../../components/inspections/ReportDialog'
 import { ScreenList } from '../../components/ScreenList'
 import { InspectionRow } from './InspectionRow'
 
@@ -83,11 +83,11 @@ export function RecordList({ siteId, query, records, hasDrafts, header }) {
         }
       />
       {report && (
-        <ReportSheet
+        <ReportDialog
           isVisible={report.isVisible}
           siteId={siteId}
           period={report.month}
-          subtitle={formatMonth(report.month, i18n.language)}
+          message={formatMonth(report.month, i18n.language)}
           unsentCount={countUnsentRecords(report.month)}
           onClose={() => setReport({ ...report, isVisible: false })}
         />

@@ -1,18 +1,23 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { describeError } from '../../../api/describeError'
 import { useShareDownload } from '../../../api/downloads'
 import { useSite } from '../../../api/sites'
 import { useIsOnline } from '../../../api/useConnection'
-import { Button, Notice, RadioRow, Sheet, Text } from '../../../ui'
-import { ErrorNotice } from '../ErrorNotice'
+import { ConfirmDialog, Notice, RadioRow, Text } from '../../../ui'
 
 const REPORT_LANGUAGES = ['ko', 'en']
 // A file name holds 255 bytes, and a decomposed Korean syllable takes up to nine.
 const MAX_FILE_SITE_NAME_LENGTH = 20
 
-/** Shares the PDF of the record `inspectionId`, or without one of the month `period`. */
-export function ReportSheet({ siteId, inspectionId, period, unsentCount = 0, onClose, ...sheetProps }) {
+/**
+ * Shares the PDF of the record `inspectionId`, or without one of the month `period`.
+ *
+ * This must not be a Sheet: iOS can't dismiss a native modal while the share sheet is above it, so
+ * the modal would block an alarm that a notification opens.
+ */
+export function ReportDialog({ siteId, inspectionId, period, unsentCount = 0, onClose, ...dialogProps }) {
   const { t, i18n } = useTranslation()
   const site = useSite(siteId)
   const isOnline = useIsOnline()
@@ -36,25 +41,19 @@ export function ReportSheet({ siteId, inspectionId, period, unsentCount = 0, onC
   }
 
   return (
-    <Sheet
+    <ConfirmDialog
       title={t('inspections.report.title')}
-      onClose={handleClose}
-      footer={
-        <Button
-          icon="share-variant"
-          label={t('common.share')}
-          disabled={!isOnline}
-          isBusy={download.isPending}
-          onPress={handleShare}
-        />
-      }
-      {...sheetProps}
+      error={download.error && describeError(t, download.error)}
+      confirmLabel={t('common.share')}
+      isBusy={download.isPending}
+      onConfirm={handleShare}
+      onCancel={handleClose}
+      {...dialogProps}
     >
-      {!isOnline && (
+      {!isOnline && !download.error && (
         <Notice tone="neutral" icon="cloud-off-outline" message={t('inspections.report.offline')} />
       )}
       {unsentCount > 0 && <Notice message={t('inspections.report.unsent', { count: unsentCount })} />}
-      <ErrorNotice error={download.error} />
       {REPORT_LANGUAGES.map((option) => (
         <RadioRow
           key={option}
@@ -67,6 +66,6 @@ export function ReportSheet({ siteId, inspectionId, period, unsentCount = 0, onC
       <Text variant="secondary" color="onSurfaceVariant">
         {t('inspections.report.disclaimer')}
       </Text>
-    </Sheet>
+    </ConfirmDialog>
   )
 }
