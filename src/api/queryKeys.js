@@ -5,6 +5,7 @@ export const queryKeys = {
   members: (siteId) => ['site', siteId, 'members'],
   memberChanges: (siteId) => ['site', siteId, 'memberChanges'],
   alarm: (alarmId) => ['alarm', alarmId],
+  clearedFires: ['clearedFires'],
   timeline: (siteId, alarmId) => ['site', siteId, 'timeline', alarmId],
   reset: (commandId) => ['reset', commandId],
   floorPlan: ({ id, imageUrl }) => ['floorPlan', id, imageUrl],

@@ -1,3 +1,4 @@
+import { queryKeys } from '../api/queryKeys'
 import { subscribeToFetchedSites } from '../api/sites'
 import { i18n } from '../i18n'
 import { startSyncTask } from '../runtime/startSyncTask'
@@ -10,7 +11,7 @@ import { cancelMatchingNotifications, silenceAlarm } from './cancelNotifications
  * fetch of the site list alerts for what is due and silences what is resolved.
  */
 export function startAlarmReconciliation(runtime, presentMessage) {
-  const { api, socket, store } = runtime
+  const { api, socket, store, queryClient } = runtime
   const { notifier } = runtime.services
   let listedAlarmIds = null
 
@@ -18,6 +19,7 @@ export function startAlarmReconciliation(runtime, presentMessage) {
     if (isAlertResolved(alarm)) silenceAlarm(runtime, alarm)
   }
 
+  /** Silences the alert if it is resolved, and otherwise returns its alarm. */
   async function checkAlarm(alarmId, signal) {
     try {
       const { data: alarm } = await api.GET('/alarms/{alarm_id}', {
@@ -25,19 +27,26 @@ export function startAlarmReconciliation(runtime, presentMessage) {
         signal
       })
       silenceIfResolved(alarm)
+      return isAlertResolved(alarm) ? null : alarm
     } catch (error) {
       if (error.status !== 404) throw error
       // The user is no longer a member of the alarm's site.
       await cancelMatchingNotifications(notifier, ({ data }) => data.alarmId === alarmId)
+      return null
     }
   }
 
   // The site list has only open alarms, so a sounding fire that it omits is fetched by id.
   const { requestSync: checkUnlistedFires, stopSync } = startSyncTask(async (signal) => {
     if (!listedAlarmIds) return
+    const clearedFires = []
     for (const { type, data } of await notifier.listDisplayedMessages()) {
-      if (type === 'fire' && !listedAlarmIds.has(data.alarmId)) await checkAlarm(data.alarmId, signal)
+      if (type !== 'fire' || listedAlarmIds.has(data.alarmId)) continue
+      const alarm = await checkAlarm(data.alarmId, signal)
+      if (alarm?.status === 'cleared') clearedFires.push({ ...alarm, siteName: data.siteName })
     }
+    // Their sites read Normal, so only the fire banner can explain the sound.
+    queryClient.setQueryData(queryKeys.clearedFires, clearedFires)
   })
 
   function handleSites(sites) {

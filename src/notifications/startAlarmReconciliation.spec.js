@@ -98,3 +98,15 @@ test.each([
 
   await waitForShade(app, [])
 })
+
+test('a fire that clears by itself stays in the banner while it sounds', async () => {
+  const app = await renderApp({ handlers: buildOpenAlarmHandler() })
+  await waitForShade(app, ['alarm-1'])
+
+  await changeWhileOffline(app, {
+    ...buildSitesHandler({}),
+    'GET /alarms/{alarm_id}': buildAlarmDetail({ status: 'cleared' })
+  })
+
+  expect(await screen.findByLabelText(/^Fire alarm at Hanbit Tower/)).toBeOnTheScreen()
+})

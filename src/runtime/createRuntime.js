@@ -11,7 +11,7 @@ import { createStore } from '../store'
 import { createSession } from './createSession'
 import { startSessionTasks } from './sessionTasks'
 import { removeUnusedPhotos } from './startInspectionQueue'
-import { clearNotifications } from './startNotifications'
+import { announceSessionExpiry, clearNotifications } from './startNotifications'
 
 /** @typedef {ReturnType<typeof createRuntime>} Runtime */
 
@@ -51,7 +51,7 @@ export function createRuntime(services) {
     baseUrl,
     fetch: services.fetch,
     getToken,
-    onUnauthorized: () => session.endSession('expired')
+    onUnauthorized: () => Promise.all([session.endSession('expired'), announceSessionExpiry(runtime)])
   })
   const socket = createSocket({ baseUrl, io: services.io, getToken })
 

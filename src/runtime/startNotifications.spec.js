@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
-import { buildAlarm, createErrorResponse, renderApp } from '../../dev/testing'
+import { buildAlarm, createErrorResponse, renderApp, setAppState } from '../../dev/testing'
 import { createNotificationServices } from '../../dev/testing/notificationServices'
 import {
   ACKNOWLEDGE_ROUTE,
@@ -185,6 +185,17 @@ describe('the session', () => {
 
     const expectedBody = { token: await services.push.getToken(), platform: 'android' }
     await waitFor(() => expect(api.getRequests('PUT /push-tokens')[0]?.body).toEqual(expectedBody))
+  })
+
+  test('says that alerts have stopped after a 401 in the background', async () => {
+    const app = await renderApp()
+    await setAppState('background')
+
+    app.api.setHandler('GET /sites', createErrorResponse(401, 'unauthorized'))
+    await app.emitEvent('membership:update', {})
+
+    await waitForShade(app, ['session-expired'])
+    await setAppState('active')
   })
 
   test('leaves no notification and no foreground service after a 401', async () => {

@@ -35,7 +35,9 @@ export function SiteListScreen({ navigation }) {
       title={t('common.tabs.sites')}
       actions={firstSite && <IconButton isTonal {...addSiteAction} />}
       bar={<StaleDataBar query={sitesQuery} isStale={isStale} />}
-      isFireShown={(fire) => isScrolledToTop && fire.type === 'fire' && fire.siteId === firstSite?.id}
+      isFireShown={(fire) =>
+        isScrolledToTop && fire.type === 'fire' && firstSite?.openAlarms.some(({ id }) => id === fire.id)
+      }
     >
       <QueryContent query={sitesQuery} skeleton={SKELETON}>
         {(sites) =>

@@ -1,3 +1,7 @@
+import { skipToken, useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+
+import { queryKeys } from '../../api/queryKeys'
 import { useSites } from '../../api/sites'
 import { isPossibleFire, sortAlarmsByUrgency } from '../../tools/alarms'
 
@@ -11,7 +15,12 @@ function selectPossibleFires(sites) {
   )
 }
 
-/** The open fire alarms of every site that nobody has ruled out, most urgent first, with `siteName`. */
+/**
+ * The fire alarms that nobody has ruled out, most urgent first, with `siteName`: the open ones of
+ * every site, then those that have cleared by themselves and still sound on this phone.
+ */
 export function usePossibleFires() {
-  return useSites({ select: selectPossibleFires, refetchOnMount: false }).data ?? NO_FIRES
+  const openFires = useSites({ select: selectPossibleFires, refetchOnMount: false }).data ?? NO_FIRES
+  const clearedFires = useQuery({ queryKey: queryKeys.clearedFires, queryFn: skipToken }).data ?? NO_FIRES
+  return useMemo(() => [...openFires, ...clearedFires], [openFires, clearedFires])
 }

@@ -24,9 +24,9 @@ const usesFireSound = (message) => isFire(message) || message.type === 'test'
 const escapeHtml = (text) => text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>')
 
 // notifee rejects null values in `data`, so the message is stored as JSON.
-const serializeMessage = (message) => ({
+const serializeMessage = (message, soundId) => ({
   id: message.notificationId,
-  data: { message: JSON.stringify(message) }
+  data: { message: JSON.stringify(message), soundId }
 })
 const parseMessage = (notification) => JSON.parse(notification?.data?.message ?? 'null')
 
@@ -89,7 +89,7 @@ function createAndroidMethods() {
     }
     await evictOldestNotification()
     await notifee.displayNotification({
-      ...serializeMessage(message),
+      ...serializeMessage(message, soundId),
       title: escapeHtml(message.title),
       body,
       android: {
@@ -151,7 +151,7 @@ function createIosMethods() {
   async function displayMessage(message, soundId) {
     const ios = await getSoundOptions(message, soundId)
     await notifee.displayNotification({
-      ...serializeMessage(message),
+      ...serializeMessage(message, soundId),
       title: message.title,
       body: message.body,
       ios
@@ -179,14 +179,22 @@ function createIosMethods() {
  */
 export function createNotifeeNotifier() {
   const { recordTap, subscribeToTaps } = createTapBuffer()
+  const platformMethods = Platform.OS === 'android' ? createAndroidMethods() : createIosMethods()
 
   function handleTap(notification) {
     const message = parseMessage(notification)
     if (message) recordTap(message)
   }
 
+  // Android 14 lets the user swipe away an ongoing notification, but a fire sounds until it is opened.
+  async function handleDismissal(notification) {
+    const message = parseMessage(notification)
+    if (message && isFire(message)) await platformMethods.displayMessage(message, notification.data.soundId)
+  }
+
   async function handleEvent({ type, detail }) {
     if (type === EventType.PRESS) handleTap(detail.notification)
+    if (type === EventType.DISMISSED) await handleDismissal(detail.notification)
   }
 
   notifee.onForegroundEvent(handleEvent)
@@ -201,6 +209,6 @@ export function createNotifeeNotifier() {
     getPermissionStatus: async () => getPermissionStatus(await notifee.getNotificationSettings()),
     requestPermission: async () =>
       getPermissionStatus(await notifee.requestPermission({ criticalAlert: true })),
-    ...(Platform.OS === 'android' ? createAndroidMethods() : createIosMethods())
+    ...platformMethods
   }
 }

@@ -40,6 +40,8 @@ function loadNotifier(platform, nativeOverrides) {
     nativeModules: NativeModules,
     emitPress: (notification) =>
       DeviceEventEmitter.emit('app.notifee.notification-event', { type: 1, detail: { notification } }),
+    emitDismissal: (notification) =>
+      DeviceEventEmitter.emit('app.notifee.notification-event', { type: 0, detail: { notification } }),
     runHeadlessTask: (taskKey, data) => registerTask.mock.calls.find(([key]) => key === taskKey)[1]()(data)
   }
 }
@@ -60,6 +62,18 @@ describe('on Android', () => {
       ongoing: true,
       visibility: 1
     })
+  })
+
+  test('a fire that is swiped away is posted again with its sound', async () => {
+    const { notifier, shade, emitDismissal } = loadNotifier('android')
+    await notifier.displayMessage(FIRE, 'bell')
+    const notification = shade.get('alarm-1')
+    shade.clear()
+
+    emitDismissal(notification)
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(shade.get('alarm-1').android.channelId).toBe('fire_bell')
   })
 
   test('a fire does not open the app over the lock screen', async () => {
