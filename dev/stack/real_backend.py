@@ -22,7 +22,7 @@ from dev.stack.server import (
 )
 
 NO_BROKER_NOTICE = (
-    "Redis is unreachable, so Celery is off: no session expiry mail and no hourly cleanup. "
+    "Redis is unreachable, so Celery is off: the API runs the periodic jobs itself. "
     "Alarms work without it. Start Redis, or set BONGSU_BROKER_URL=redis://HOST:PORT/0."
 )
 

@@ -25,7 +25,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">Bundling the app. The first load can take a minute.</div>
     <script src="/config.js"></script>
     <script src="/dev/web/index.bundle?platform=web"></script>
   </body>

@@ -11,7 +11,14 @@ import aiohttp
 from bongsu.context import AppContext
 from bongsu.health.models import Component
 from bongsu.health.service import get_scheduler_last_run, is_scheduler_stalled, record_heartbeat
-from bongsu.jobs import URGENT_JOB_INTERVAL, URGENT_JOBS, Job, log_failure
+from bongsu.jobs import (
+    MAINTENANCE_JOB_INTERVAL,
+    MAINTENANCE_JOBS,
+    URGENT_JOB_INTERVAL,
+    URGENT_JOBS,
+    Job,
+    log_failure,
+)
 from bongsu.notifications.delivery import claim_due_deliveries, send_pushes
 from bongsu.notifications.outbox import OUTBOX_TOPIC
 from bongsu.realtime.hub import Hub
@@ -37,6 +44,12 @@ async def run_background_tasks(context: AppContext, hub: Hub) -> AsyncIterator[N
             run_periodically(URGENT_JOB_INTERVAL, partial(run_if_scheduler_stalled, context, job))
             for job in URGENT_JOBS
         ),
+        *(
+            run_periodically(
+                MAINTENANCE_JOB_INTERVAL, partial(run_if_scheduler_stalled, context, job)
+            )
+            for job in MAINTENANCE_JOBS
+        ),
     ]
     tasks = [asyncio.create_task(loop) for loop in loops]
     try:
@@ -49,7 +62,7 @@ async def run_background_tasks(context: AppContext, hub: Hub) -> AsyncIterator[N
 
 
 async def run_if_scheduler_stalled(context: AppContext, job: Job) -> None:
-    """Keep retries, outage alerts and escalation working while Redis or Celery is down."""
+    """Keep the periodic jobs running while Redis or Celery is down."""
     async with context.session_factory.begin() as session:
         last_run_at = await get_scheduler_last_run(session)
     if is_scheduler_stalled(last_run_at, context.clock.now()):

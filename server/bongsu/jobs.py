@@ -18,7 +18,6 @@ logger = logging.getLogger(__name__)
 
 Job = Callable[[AppContext], Awaitable[None]]
 
-# The API processes also run these while the scheduler is stalled.
 URGENT_JOBS: tuple[Job, ...] = (
     announce_outages,
     expire_overdue_commands,

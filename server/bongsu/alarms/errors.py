@@ -22,3 +22,9 @@ class AlarmNotOpenError(ApiError):
     status_code = 409
     code = "alarm_not_open"
     detail = "The alarm is already reset or cleared"
+
+
+class ZoneStillListedError(ApiError):
+    status_code = 409
+    code = "zone_still_listed"
+    detail = "The alarm's zone is still in the zone list; run `site import` without it first"

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from bongsu.alarms.models import AlarmOutcome, AlarmStatus, AlarmType, TimelineEntryType
 from bongsu.receivers.schemas import ZoneView
@@ -64,6 +64,11 @@ class AlarmFilters(ApiModel):
     status: AlarmStatus | None = None
     from_date: Annotated[CalendarDate | None, Field(alias="from")] = None
     to_date: Annotated[CalendarDate | None, Field(alias="to")] = None
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def discard_empty_value(cls, value: object) -> object:
+        return None if value == "" else value
 
 
 class AlarmListQuery(AlarmFilters):

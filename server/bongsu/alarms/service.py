@@ -7,7 +7,12 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bongsu.alarms.errors import AlarmNotCorrectableError, AlarmNotOpenError, AlreadyConfirmedError
+from bongsu.alarms.errors import (
+    AlarmNotCorrectableError,
+    AlarmNotOpenError,
+    AlreadyConfirmedError,
+    ZoneStillListedError,
+)
 from bongsu.alarms.events import emit_alarm_updates
 from bongsu.alarms.models import (
     ESCALATION_DELAY,
@@ -118,15 +123,20 @@ async def record_member_activity(
 async def close_alarm(
     session: AsyncSession, *, alarm_id: UUID, reason: str, now: datetime
 ) -> Alarm:
-    """Clear, for the provider, an alarm whose zone the gateway no longer reports.
+    """Clear, for the provider, an alarm whose zone was removed from the zone list.
 
+    A gateway reports only changes, so closing a listed zone's alarm could hide a burning fire.
     If the zone does report `alarm` or `fault` again, a new alarm opens.
     """
     alarm = await _lock_alarm(session, alarm_id, member_id=None)
     if alarm.status not in OPEN_STATUSES:
         raise AlarmNotOpenError
+    if not alarm.zone.is_removed:
+        raise ZoneStillListedError
     alarm.status = AlarmStatus.CLEARED
     alarm.closed_at = now
+    alarm.escalation_due_at = None
+    await cancel_notifications(session, [alarm.notification_id], now=now)
     is_in_zone = (Alarm.site_id == alarm.site_id) & (Alarm.zone_id == alarm.zone_id)
     if not await session.scalar(select(exists().where(is_in_zone, IS_OPEN))):
         alarm.zone.state = ZoneState.NORMAL

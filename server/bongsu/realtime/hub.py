@@ -10,6 +10,7 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from socketio.packet import EVENT, Packet
 from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
+from starlette.types import Send
 
 from bongsu.auth.sessions import AuthenticatedUser, authenticate_token, extend_sessions
 from bongsu.context import AppContext
@@ -24,6 +25,17 @@ logger = logging.getLogger(__name__)
 SERVICE_RESTART_CLOSE_CODE = 1012
 
 
+class HubUnavailableError(Exception):
+    """This process cannot deliver events at the moment."""
+
+
+async def _close_transport(send_asgi_message: Send) -> None:
+    """Unlike a Socket.IO refusal or disconnection, a closed transport makes a client reconnect."""
+    # The ASGI server raises these errors when the peer has already closed the connection.
+    with suppress(OSError, RuntimeError):
+        await send_asgi_message({"type": "websocket.close", "code": SERVICE_RESTART_CLOSE_CODE})
+
+
 class Hub:
     def __init__(self, context: AppContext) -> None:
         self.signals = Signals()
@@ -31,7 +43,7 @@ class Hub:
         self.server = socketio.AsyncServer(
             async_mode="asgi", transports=["websocket"], cors_allowed_origins="*"
         )
-        self.server.on("connect", self._accept_client)
+        self.server.on("connect", self._handle_connect)
         self.server.on("disconnect", self._remove_client)
         self._context = context
         self._clients: dict[str, Client] = {}
@@ -49,7 +61,7 @@ class Hub:
         """Messages are being missed, so make every client reconnect and refetch."""
         self._is_listening = False
         for client in list(self._clients.values()):
-            await self._close_transport(client)
+            await _close_transport(client.send_asgi_message)
 
     async def dispatch_message(self, message: Message) -> None:
         if message.action == "emit":
@@ -84,13 +96,12 @@ class Hub:
             else:
                 await self.server.disconnect(client.socket_id)
 
-    async def _close_transport(self, client: Client) -> None:
-        """Unlike a Socket.IO disconnection, a closed transport makes the client reconnect."""
-        # The ASGI server raises these errors when the peer has already closed the connection.
-        with suppress(OSError, RuntimeError):
-            await client.send_asgi_message(
-                {"type": "websocket.close", "code": SERVICE_RESTART_CLOSE_CODE}
-            )
+    async def _handle_connect(self, socket_id: str, environ: dict[str, Any], auth: object) -> None:
+        try:
+            await self._accept_client(socket_id, environ, auth)
+        except HubUnavailableError as error:
+            await _close_transport(environ["asgi.send"])
+            raise SocketRefusedError("unavailable") from error
 
     async def _accept_client(self, socket_id: str, environ: dict[str, Any], auth: object) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
@@ -105,7 +116,7 @@ class Hub:
             user, site_ids = await self._read_access(token)
         transport_id = self.server.manager.eio_sid_from_sid(socket_id, "/")
         if not self._is_listening or transport_id is None:
-            raise SocketRefusedError("unavailable")
+            raise HubUnavailableError
 
         # `environ` lives as long as the socket, and its unused body reader occupies 4 KiB.
         environ.pop("wsgi.input", None)
@@ -128,14 +139,14 @@ class Hub:
                 return user, list(await session.scalars(statement))
         except SQLAlchemyError as error:
             logger.error("Socket authentication failed: %s", error)
-            raise SocketRefusedError("unavailable") from error
+            raise HubUnavailableError from error
 
     async def _replay_notifications(self, client: Client) -> None:
         try:
             messages = await list_unacknowledged_messages(self._context, client.session_id)
         except SQLAlchemyError as error:
             logger.error("Notification replay failed: %s", error)
-            await self._close_transport(client)
+            await _close_transport(client.send_asgi_message)
             return
         if client.socket_id in self._clients:
             for message in messages:

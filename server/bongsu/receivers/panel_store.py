@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from bongsu.alarms.models import ESCALATION_DELAY, AlarmType
 from bongsu.notifications.outbox import (
+    NOTIFICATION_LIFETIME,
     OUTBOX_SIGNAL,
     build_alarm_notification,
     build_enqueue_parameters,
@@ -60,7 +61,7 @@ async def store_changes(
     notifications = [
         build_alarm_notification(alarm, changes.panel.site)
         for changes in batch
-        for alarm in changes.opened_alarms
+        for alarm in changes.list_alarms_to_notify(now - NOTIFICATION_LIFETIME)
     ]
     messages = [message for changes in batch for message in _build_messages(changes, now)]
     if notifications:

@@ -56,6 +56,15 @@ class PanelChanges:
     def opened_alarms(self) -> list[AlarmView]:
         return [change.alarm for change in self.alarms if change.is_opening]
 
+    def list_alarms_to_notify(self, cleared_after: datetime) -> list[AlarmView]:
+        """Omit the alarms of a gateway's backlog that ended before `cleared_after`."""
+        expired_ids = {
+            change.alarm.id
+            for change in self.alarms
+            if change.alarm.closed_at and change.alarm.closed_at < cleared_after
+        }
+        return [alarm for alarm in self.opened_alarms if alarm.id not in expired_ids]
+
 
 def compute_changes(panel: Panel, events: Sequence[ZoneStateEvent], now: datetime) -> PanelChanges:
     """Return what `events`, applied in order, change. The arguments are not modified."""

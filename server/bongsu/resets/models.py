@@ -36,7 +36,7 @@ class ResetCommand(Base):
     state: Mapped[ResetState] = mapped_column(default=ResetState.PENDING)
     failure_reason: Mapped[str | None]
     # The alarms that were confirmed at the time of the request, their notifications, and the
-    # zones of the fire alarms among them. The command affects nothing else.
+    # zones of those fire alarms that were still open at hand-out. The command affects nothing else.
     confirmed_alarm_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     confirmed_notification_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     confirmed_zone_numbers: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bongsu.alarms.models import IS_OPEN, Alarm, AlarmType
 from bongsu.context import AppContext
 from bongsu.errors import UnauthorizedError
 from bongsu.realtime.signals import Signals
@@ -75,12 +76,23 @@ async def _claim_command(
             await fail_command(session, command, reason=reason, now=now)
             return None
         command.state = ResetState.SENT
+        command.confirmed_zone_numbers = await _list_open_fire_zones(session, command)
         await emit_command_state(session, command)
     return GatewayCommand(
         id=command.id,
         timeout_sec=(command.expires_at - arrived_at).total_seconds(),
         confirmed_zone_numbers=command.confirmed_zone_numbers,
     )
+
+
+async def _list_open_fire_zones(session: AsyncSession, command: ResetCommand) -> list[int]:
+    """Omit a zone that has only a fault, or has cleared: its next fire is unconfirmed."""
+    alarms = await session.scalars(
+        select(Alarm).where(
+            Alarm.id.in_(command.confirmed_alarm_ids), Alarm.type == AlarmType.FIRE, IS_OPEN
+        )
+    )
+    return sorted(alarm.zone.number for alarm in alarms)
 
 
 async def _find_revoked_permission(

@@ -59,10 +59,6 @@ async def request_reset(
         fire_extinguished=request.fire_extinguished,
         confirmed_alarm_ids=[alarm.id for alarm in alarms],
         confirmed_notification_ids=[alarm.notification_id for alarm in alarms],
-        # A confirmed fault does not authorize erasing a fire that starts in the same zone.
-        confirmed_zone_numbers=sorted(
-            alarm.zone.number for alarm in alarms if alarm.type == AlarmType.FIRE
-        ),
     )
     session.add(command)
     await session.flush()

@@ -146,7 +146,9 @@ async def _mark_alarms_reset(
     reset_at = event.get_plausible_time(now)
     alarms = await _list_confirmed_alarms(session, command)
     for alarm in alarms:
-        if alarm.status != AlarmStatus.RESET:
+        # The requester did not know of a later correction, so only `normal` closes that fire.
+        is_corrected = alarm.notification_id not in command.confirmed_notification_ids
+        if alarm.status != AlarmStatus.RESET and not is_corrected:
             alarm.status = AlarmStatus.RESET
             alarm.reset_by_name = command.requested_by_name
             alarm.closed_at = alarm.closed_at or reset_at

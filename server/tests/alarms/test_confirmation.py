@@ -5,7 +5,7 @@ from uuid import UUID
 
 import pytest
 
-from bongsu.alarms.errors import AlarmNotOpenError
+from bongsu.alarms.errors import AlarmNotOpenError, ZoneStillListedError
 from bongsu.alarms.service import close_alarm
 from tests.support.actors import read_error, read_json
 
@@ -106,6 +106,17 @@ async def test_concurrent_corrections_have_one_winner(phone, nonfire):
     assert Counter(response.status_code for response in responses) == {200: 1, 409: 9}
 
 
+@pytest.fixture
+async def removed_zone(factory, fire):
+    await factory.remove_zone(UUID(fire["zoneId"]))
+
+
+async def test_provider_cannot_close_the_alarm_of_a_listed_zone(context, fire):
+    with pytest.raises(ZoneStillListedError):
+        await close_as_provider(context, fire)
+
+
+@pytest.mark.usefixtures("removed_zone")
 async def test_provider_closes_an_alarm_with_a_reason(context, phone, fire):
     await close_as_provider(context, fire)
 
@@ -114,6 +125,7 @@ async def test_provider_closes_an_alarm_with_a_reason(context, phone, fire):
     assert await phone.get_receiver_state() == "normal"
 
 
+@pytest.mark.usefixtures("removed_zone")
 async def test_zone_that_still_alarms_reopens_after_a_close(context, gateway, phone, fire):
     await close_as_provider(context, fire)
 

@@ -105,3 +105,11 @@ async def test_cursor_with_an_extreme_time_is_not_a_server_error(phone, timestam
     response = await phone.request("GET", "/alarms", cursor=encode_cursor(timestamp))
 
     assert response.status_code == 200
+
+
+async def test_empty_filters_are_ignored(phone, fire):
+    empty_filters = dict.fromkeys(["siteId", "type", "status", "from", "to", "cursor"], "")
+
+    page = await phone.get_json("/alarms", **empty_filters)
+
+    assert [alarm["id"] for alarm in page["items"]] == [fire["id"]]

@@ -97,6 +97,7 @@ async def test_removing_the_last_manager_warns(factory, site, run_command):
 async def test_a_closed_alarm_leaves_the_open_list(factory, site, run_json_command):
     closed_alarm = await factory.create_alarm(site, zone_number=1)
     open_alarm = await factory.create_alarm(site, zone_number=2)
+    await factory.remove_zone(closed_alarm.zone_id)
 
     await run_json_command("alarm", "close", closed_alarm.id, "--reason", "Zone dismantled")
 
@@ -107,6 +108,7 @@ async def test_a_closed_alarm_leaves_the_open_list(factory, site, run_json_comma
 async def test_closing_an_alarm_records_the_reason(client, factory, site, run_json_command):
     manager = await factory.create_member(site)
     alarm = await factory.create_alarm(site)
+    await factory.remove_zone(alarm.zone_id)
 
     await run_json_command("alarm", "close", alarm.id, "--reason", "회로 철거")
 

@@ -1,7 +1,11 @@
+import json
+
 import pytest
+import websockets
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import text
 
+from bongsu.realtime.hub import SERVICE_RESTART_CLOSE_CODE
 from bongsu.realtime.listener import APPLICATION_NAME
 from tests.support.actors import Gateway
 from tests.support.sockets import RecordingSocket
@@ -111,3 +115,15 @@ async def test_lost_listen_connection_closes_sockets_and_recovers(
     new_socket = await connect_socket(phone)
     await gateway.report_zone(3, "alarm")
     assert (await new_socket.receive("alarm:new"))["type"] == "fire"
+
+
+async def test_unavailable_process_closes_the_transport_instead_of_refusing(app, phone, server_url):
+    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
+    await app.state.hub.suspend_service()
+
+    async with websockets.connect(url) as transport:
+        await transport.send("40" + json.dumps({"token": phone.user.token}))
+        await transport.wait_closed()
+
+    app.state.hub.resume_service()
+    assert transport.close_code == SERVICE_RESTART_CLOSE_CODE

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.actors import Phone, build_zone_event
@@ -110,3 +112,24 @@ async def test_offline_receiver_still_shows_its_fire(phone, fire, clock):
     clock.advance(seconds=121)
 
     assert await phone.list_open_alarms() == [fire]
+
+
+async def test_old_fire_that_is_still_open_alerts(gateway, phone, clock, connect_socket):
+    socket = await connect_socket(phone)
+
+    await gateway.report_zone(3, "alarm", occurredAt=(clock.now() - timedelta(days=29)).isoformat())
+
+    assert (await socket.receive("notification:new"))["type"] == "fire"
+
+
+async def test_old_fire_that_has_ended_does_not_alert(gateway, phone, clock, connect_socket):
+    socket = await connect_socket(phone)
+    occurred_at = (clock.now() - timedelta(days=29)).isoformat()
+
+    await gateway.report(
+        build_zone_event(3, "alarm", occurredAt=occurred_at),
+        build_zone_event(3, "normal", occurredAt=occurred_at),
+    )
+    await gateway.report_zone(4, "fault")
+
+    assert (await socket.receive("notification:new"))["type"] == "fault"

@@ -145,3 +145,12 @@ async def test_disabling_remote_reset_fails_a_pending_command(
 
     assert await gateway.poll_commands() == []
     assert await phone.get_command_state(pending_command) == ("failed", "remote_reset_disabled")
+
+
+async def test_command_omits_a_zone_that_cleared_before_the_poll(gateway, phone, nonfire):
+    await phone.request_reset(nonfire)
+    await gateway.report_zone(3, "normal")
+
+    [command] = await gateway.poll_commands()
+
+    assert command["confirmedZoneNumbers"] == []

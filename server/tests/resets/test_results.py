@@ -135,3 +135,11 @@ async def test_expiry_job_records_a_timeout_once(context, phone, fire, sent_comm
     await expire_overdue_commands(context)
 
     assert (await phone.get_timeline_types(fire)).count("reset_failed") == 1
+
+
+async def test_fire_corrected_after_the_hand_out_stays_open(gateway, phone, fire, sent_command):
+    await phone.correct_alarm(fire)
+
+    await gateway.report(build_reset_event(sent_command), build_zone_event(3, "fault"))
+
+    assert await phone.get_receiver_state() == "fire"

@@ -60,7 +60,10 @@ class RandomWalk:
 
     async def correct_alarm(self):
         if self.open_alarms:
-            await self.phone.correct_alarm(self.random.choice(self.open_alarms))
+            alarm = self.random.choice(self.open_alarms)
+            if (await self.phone.correct_alarm(alarm)).is_success:
+                for confirmed_ids in self.confirmed_ids_by_command.values():
+                    confirmed_ids.discard(alarm["id"])
 
     async def request_reset(self):
         if not self.open_alarms:

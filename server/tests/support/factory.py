@@ -83,6 +83,11 @@ class Factory:
         zone_ids = {zone.number: zone.id for zone in zones}
         return SiteHandle(site.id, site.slug, receiver.id, zone_ids, key)
 
+    async def remove_zone(self, zone_id):
+        """Do what an import without the zone does."""
+        async with self._context.session_factory.begin() as session:
+            (await session.get_one(Zone, zone_id)).is_removed = True
+
     async def create_user(self, *, name="Kim", email=None, language="en"):
         user = User(
             email=email or f"{uuid4().hex[:12]}@example.com",
