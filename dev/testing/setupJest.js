@@ -35,3 +35,10 @@ notifyManager.setNotifyFunction(act)
 beforeEach(() => {
   AppState.currentState = 'active'
 })
+
+// These library components update themselves from timers, which a test has no way to wrap in act().
+const SELF_UPDATING_COMPONENTS = ['Animated(View)', 'ForwardRef(FlashList)', 'ViewHolderCollection']
+const logError = console.error
+console.error = (message, ...values) => {
+  if (!SELF_UPDATING_COMPONENTS.includes(values[0])) logError(message, ...values)
+}
