@@ -55,7 +55,7 @@ def server_toml(api):
 
 @pytest.fixture
 def write_config(tmp_path, panel, server_toml):
-    def write(*, extra_toml=None, modbus_toml=None):
+    def _write_config(*, extra_toml=None, modbus_toml=None):
         path = tmp_path / "gateway.toml"
         sections = [
             f'database_file = "{tmp_path / "gateway.sqlite3"}"',
@@ -68,7 +68,7 @@ def write_config(tmp_path, panel, server_toml):
         path.write_text("\n".join(sections))
         return path
 
-    return write
+    return _write_config
 
 
 @pytest.fixture
@@ -76,10 +76,10 @@ async def start_gateway(write_config):
     """Start the gateway as a task of the test's event loop."""
     tasks = []
 
-    def start(**options):
+    def _start_gateway(**options):
         tasks.append(asyncio.create_task(run_gateway(load_config(write_config(**options)))))
 
-    yield start
+    yield _start_gateway
     for task in tasks:
         task.cancel()
         with suppress(asyncio.CancelledError):
@@ -90,11 +90,11 @@ async def start_gateway(write_config):
 async def start_process():
     processes = []
 
-    async def start(*command, **options):
+    async def _start_process(*command, **options):
         processes.append(await asyncio.create_subprocess_exec(*command, **options))
         return processes[-1]
 
-    yield start
+    yield _start_process
     for process in processes:
         with suppress(ProcessLookupError):
             process.kill()
@@ -105,9 +105,9 @@ async def start_process():
 def start_command(write_config, start_process):
     """Start a `bongsu-gateway` command as a process."""
 
-    async def start(*arguments, stdout=None, stderr=None, **options):
+    async def _start_command(*arguments, stdout=None, stderr=None, **options):
         command = [sys.executable, "-m", "bongsu_gateway", *arguments]
         command += ["--config", write_config(**options)]
         return await start_process(*command, cwd=GATEWAY_DIRECTORY, stdout=stdout, stderr=stderr)
 
-    return start
+    return _start_command

@@ -13,17 +13,17 @@ from tests.simulated_panel import READ_COILS
 
 @pytest.fixture
 def run_command(start_command):
-    async def run(*arguments, **options):
+    async def _run_command(*arguments, **options):
         process = await start_command(*arguments, stdout=PIPE, stderr=PIPE, **options)
         output = b"".join(await process.communicate()).decode()
         return process.returncode, output
 
-    return run
+    return _run_command
 
 
 @pytest.fixture
 def stop_during_pulse(start_command, api, panel):
-    async def stop(signal_number):
+    async def _stop_during_pulse(signal_number):
         process = await start_command("run", extra_toml=build_reset_toml(pulse_sec=10))
         await api.wait_for_state(5, "normal")
         command_id = api.queue_command([])
@@ -32,7 +32,7 @@ def stop_during_pulse(start_command, api, panel):
         await process.wait()
         return command_id
 
-    return stop
+    return _stop_during_pulse
 
 
 @pytest.mark.parametrize("signal_number", [signal.SIGTERM, signal.SIGINT, signal.SIGHUP])

@@ -16,13 +16,13 @@ pulse_sec = 0.2
 def start_with_fire(start_gateway, api, panel):
     """Start the gateway, and wait until it has reported a fire in zone 3."""
 
-    async def start(**options):
+    async def _start_with_fire(**options):
         panel.alarms.add(3)
         start_gateway(**options)
         await api.wait_for_state(5, "normal")
         await panel.wait_for_polls(2)
 
-    return start
+    return _start_with_fire
 
 
 async def test_reset_pulses_the_output_once(start_with_fire, api, panel):

@@ -105,10 +105,10 @@ def gateway(client, site):
 def create_phone(client, factory, site):
     """Enroll a new user in `site`, with the options of `Factory.create_member`."""
 
-    async def create(**options):
+    async def _create_phone(**options):
         return Phone(client, await factory.create_member(site, **options), site)
 
-    return create
+    return _create_phone
 
 
 @pytest.fixture
@@ -131,13 +131,13 @@ async def server_url(app):
 async def connect_socket(server_url, context):
     connections = []
 
-    async def connect(user, url=server_url):
+    async def _connect_socket(user, url=server_url):
         connection = RecordingSocket()
         connections.append(connection)
         await connection.connect(url, {"token": user.token})
         return connection
 
-    yield connect
+    yield _connect_socket
     for connection in connections:
         await connection.disconnect()
 

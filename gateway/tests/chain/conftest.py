@@ -145,12 +145,12 @@ async def receive_event(server, manager):
         server.url, auth={"token": token}, transports=["websocket"], wait_timeout=TIMEOUT_SEC
     )
 
-    async def receive(expected_name, **expected_fields):
+    async def _receive_event(expected_name, **expected_fields):
         async with asyncio.timeout(TIMEOUT_SEC):
             while True:
                 name, payload = await events.get()
                 if name == expected_name and expected_fields.items() <= payload.items():
                     return payload
 
-    yield receive
+    yield _receive_event
     await client.disconnect()

@@ -16,7 +16,7 @@ async def gateway(receive_event, start_command):
 def fetch_final_history(manager, panel, receive_event):
     """Return (zone number, status) of every alarm so far, oldest first."""
 
-    async def fetch():
+    async def _fetch_final_history():
         # Events arrive in order, so this sentinel fault proves that the backlog was delivered.
         panel.faults.add(1)
         sentinel = await receive_event("alarm:new", type="fault")
@@ -24,7 +24,7 @@ def fetch_final_history(manager, panel, receive_event):
         alarms = (await manager.get("/alarms", params=params)).json()["items"]
         return [(alarm["zone"]["number"], alarm["status"]) for alarm in reversed(alarms)]
 
-    return fetch
+    return _fetch_final_history
 
 
 async def raise_and_clear_fire(panel, zone_number):

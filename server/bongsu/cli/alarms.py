@@ -34,7 +34,7 @@ def list_alarms(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """List a site's open alarms, most urgent first."""
     from bongsu.alarms.queries import list_open_alarms
 
-    async def execute(context: "CommandContext") -> list[Record]:
+    async def execute_transaction(context: "CommandContext") -> list[Record]:
         site = await context.get_site(slug)
         alarms_by_site = await list_open_alarms(context.session, site_ids=[site.id])
         return [
@@ -49,7 +49,9 @@ def list_alarms(slug: SlugArgument, as_json: JsonOption = False) -> None:
             for alarm in alarms_by_site[site.id]
         ]
 
-    print_table(run_in_transaction(execute), as_json=as_json, empty_message="No open alarms.")
+    print_table(
+        run_in_transaction(execute_transaction), as_json=as_json, empty_message="No open alarms."
+    )
 
 
 @app.command("close")

@@ -24,11 +24,11 @@ def set_camera(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """Give the site a camera, so that its gateway may send pictures. Safe to repeat."""
     from bongsu.cameras import service
 
-    async def execute(context: "CommandContext") -> UUID:
+    async def execute_transaction(context: "CommandContext") -> UUID:
         receiver_id = await get_receiver_id(context, slug)
         return await service.set_camera(context.session, receiver_id=receiver_id)
 
-    print_record({"cameraId": run_in_transaction(execute)}, as_json=as_json)
+    print_record({"cameraId": run_in_transaction(execute_transaction)}, as_json=as_json)
 
 
 @app.command("remove")
@@ -36,12 +36,12 @@ def remove_camera(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """Remove the site's camera and its latest snapshot. Alarm timelines keep their pictures."""
     from bongsu.cameras import service
 
-    async def execute(context: "CommandContext") -> None:
+    async def execute_transaction(context: "CommandContext") -> None:
         receiver_id = await get_receiver_id(context, slug)
         snapshot_key = await service.remove_camera(context.session, receiver_id=receiver_id)
         await context.session.commit()
         if snapshot_key:
             await context.storage.delete_file(snapshot_key)
 
-    run_in_transaction(execute)
+    run_in_transaction(execute_transaction)
     print_record({"cameraId": None}, as_json=as_json)

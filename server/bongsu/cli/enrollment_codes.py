@@ -35,7 +35,7 @@ def create_code(
     """Create a code. It is shown only this once."""
     from bongsu.sites.enrollment import create_enrollment_code
 
-    async def execute(context: "CommandContext") -> Record:
+    async def execute_transaction(context: "CommandContext") -> Record:
         site = await context.get_site(slug)
         issued = await create_enrollment_code(
             context.session,
@@ -49,7 +49,7 @@ def create_code(
         )
         return {"code": issued.code, "expiresAt": issued.expires_at, "id": issued.id}
 
-    print_record(run_in_transaction(execute), as_json=as_json)
+    print_record(run_in_transaction(execute_transaction), as_json=as_json)
 
 
 @app.command("list")
@@ -57,12 +57,16 @@ def list_codes(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """List a site's codes, newest first."""
     from bongsu.sites.enrollment import list_enrollment_codes
 
-    async def execute(context: "CommandContext") -> list[Record]:
+    async def execute_transaction(context: "CommandContext") -> list[Record]:
         site = await context.get_site(slug)
         codes = await list_enrollment_codes(context.session, site_id=site.id)
         return [_describe_code(code, context.now) for code in codes]
 
-    print_table(run_in_transaction(execute), as_json=as_json, empty_message="No enrollment codes.")
+    print_table(
+        run_in_transaction(execute_transaction),
+        as_json=as_json,
+        empty_message="No enrollment codes.",
+    )
 
 
 @app.command("revoke")
@@ -73,13 +77,13 @@ def revoke_code(
     """Revoke a code. People who have used it stay members."""
     from bongsu.sites.enrollment import revoke_enrollment_code
 
-    async def execute(context: "CommandContext") -> Record:
+    async def execute_transaction(context: "CommandContext") -> Record:
         code = await revoke_enrollment_code(
             context.session, code_or_id=code_or_id, settings=context.settings, now=context.now
         )
         return _describe_code(code, context.now)
 
-    print_record(run_in_transaction(execute), as_json=as_json)
+    print_record(run_in_transaction(execute_transaction), as_json=as_json)
 
 
 def _describe_code(code: "EnrollmentCode", now: datetime) -> Record:

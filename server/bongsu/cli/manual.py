@@ -34,7 +34,7 @@ def publish_manual(
     from bongsu.manual.publishing import PublishResult, publish_articles
     from bongsu.manual.sources import BUNDLED_DIRECTORY, InvalidSourceError, load_sources
 
-    async def execute(context: CommandContext) -> PublishResult:
+    async def execute_transaction(context: CommandContext) -> PublishResult:
         try:
             sources = load_sources(directory or BUNDLED_DIRECTORY)
         except InvalidSourceError as error:
@@ -46,7 +46,7 @@ def publish_manual(
             await context.session.rollback()
         return result
 
-    result = run_in_transaction(execute)
+    result = run_in_transaction(execute_transaction)
     record = {
         "version": result.version,
         "added": result.added_slugs,

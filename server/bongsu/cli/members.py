@@ -26,14 +26,14 @@ def list_members(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """List a site's members and whether their phones can be reached."""
     from bongsu.sites import member_queries
 
-    async def execute(context: "CommandContext") -> list[Record]:
+    async def execute_transaction(context: "CommandContext") -> list[Record]:
         site = await context.get_site(slug)
         members = await member_queries.list_members(
             context.session, site_id=site.id, now=context.now
         )
         return [member.model_dump(by_alias=True) for member in members]
 
-    records = run_in_transaction(execute)
+    records = run_in_transaction(execute_transaction)
     print_table(records, as_json=as_json, empty_message="No members.", table_keys=TABLE_KEYS)
 
 
@@ -47,7 +47,7 @@ def remove_member(
     from bongsu.sites import member_queries
     from bongsu.sites.members import delete_membership
 
-    async def execute(context: "CommandContext") -> Record:
+    async def execute_transaction(context: "CommandContext") -> Record:
         session, now = context.session, context.now
         site = await context.get_site(slug)
         members = await member_queries.list_members(session, site_id=site.id, now=now)
@@ -62,4 +62,4 @@ def remove_member(
             print_warning(f"{site.slug} has no manager. Create a code with `--role manager`.")
         return {"userId": member.user_id, "email": member.email, "removed": True}
 
-    print_record(run_in_transaction(execute), as_json=as_json)
+    print_record(run_in_transaction(execute_transaction), as_json=as_json)

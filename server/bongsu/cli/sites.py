@@ -82,7 +82,7 @@ def list_zones(slug: SlugArgument, as_json: JsonOption = False) -> None:
     """List a site's zones with their live states."""
     from bongsu.receivers import service
 
-    async def execute(context: "CommandContext") -> list[Record]:
+    async def execute_transaction(context: "CommandContext") -> list[Record]:
         site = await context.get_site(slug)
         receiver = await service.get_receiver_view(
             context.session, site_id=site.id, now=context.now
@@ -90,4 +90,4 @@ def list_zones(slug: SlugArgument, as_json: JsonOption = False) -> None:
         zones = await service.list_zones(context.session, receiver_id=receiver.id)
         return [zone.model_dump(by_alias=True, exclude={"id", "receiver_id"}) for zone in zones]
 
-    print_table(run_in_transaction(execute), as_json=as_json, empty_message="No zones.")
+    print_table(run_in_transaction(execute_transaction), as_json=as_json, empty_message="No zones.")

@@ -22,12 +22,12 @@ GATEWAY_ROUTES = [("POST", "/gateway/reports"), ("GET", "/gateway/commands")]
 def call_route(client, pending_command):
     body = {"outcome": "real_fire", "alarmEventId": pending_command["alarmEventId"], "events": []}
 
-    async def call(route, headers):
+    async def _call_route(route, headers):
         method, path = route
         url = path.format(**pending_command)
         return read_error(await client.request(method, url, json=body, headers=headers))
 
-    return call
+    return _call_route
 
 
 @pytest.mark.parametrize("route", SITE_ROUTES + GATEWAY_ROUTES, ids=" ".join)

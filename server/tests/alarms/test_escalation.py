@@ -9,12 +9,12 @@ from bongsu.alarms.tasks import escalate_fires
 def escalate_after(context, smtp):
     """Advance the clock, run the job, and return the mails that it sent."""
 
-    async def escalate(**duration):
+    async def _escalate_after(**duration):
         context.clock.advance(**duration)
         await escalate_fires(context)
         return smtp.receive_all()
 
-    return escalate
+    return _escalate_after
 
 
 async def test_fire_is_not_mailed_before_60_seconds(escalate_after, fire):

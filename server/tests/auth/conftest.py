@@ -9,17 +9,17 @@ EMAIL = "minji.kim@example.com"
 def request_code(client, smtp):
     """Request a code, and return the one in the mail."""
 
-    async def request(email=EMAIL):
+    async def _request_code(email=EMAIL):
         response = await client.post("/auth/request", json={"email": email})
         assert response.status_code == 204
         return re.search(r"\d{6}", (await smtp.receive()).get_content())[0]
 
-    return request
+    return _request_code
 
 
 @pytest.fixture
 def verify_code(client):
-    async def verify(code, email=EMAIL, **fields):
+    async def _verify_code(code, email=EMAIL, **fields):
         return await client.post("/auth/verify", json={"email": email, "code": code, **fields})
 
-    return verify
+    return _verify_code

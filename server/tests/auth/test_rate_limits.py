@@ -11,7 +11,7 @@ from tests.auth.conftest import EMAIL
 def send_requests(app, context, smtp):
     """Request codes concurrently from one client IP, and count the response statuses."""
 
-    async def send(emails, client_ip="127.0.0.1"):
+    async def _send_requests(emails, client_ip="127.0.0.1"):
         transport = httpx.ASGITransport(app, client=(client_ip, 1234))
         async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
             responses = await asyncio.gather(
@@ -20,7 +20,7 @@ def send_requests(app, context, smtp):
         smtp.receive_all()
         return Counter(response.status_code for response in responses)
 
-    return send
+    return _send_requests
 
 
 async def test_an_address_gets_five_requests_from_one_ip(send_requests):

@@ -15,11 +15,11 @@ async def user(factory):
 
 @pytest.fixture
 def get_status(client):
-    async def get(token):
+    async def _get_status(token):
         response = await client.get("/me", headers={"Authorization": f"Bearer {token}"})
         return response.status_code
 
-    return get
+    return _get_status
 
 
 async def test_a_session_expires_after_ninety_idle_days(clock, user, get_status):

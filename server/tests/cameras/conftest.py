@@ -21,8 +21,8 @@ async def camera_id(context, site):
 
 @pytest.fixture
 def fetch_feed(client, camera_id, member):
-    async def fetch():
+    async def _fetch_feed():
         response = await client.get(f"/cameras/{camera_id}", headers=member.headers)
         return response.raise_for_status().json()
 
-    return fetch
+    return _fetch_feed

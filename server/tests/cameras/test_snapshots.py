@@ -21,7 +21,7 @@ GREEN_JPEG = encode_picture("green")
 
 @pytest.fixture
 def upload_snapshot(client, clock, site):
-    async def upload(content, *, captured_at=None, event_ids=()):
+    async def _upload_snapshot(content, *, captured_at=None, event_ids=()):
         params = {
             "capturedAt": captured_at or clock.now().isoformat(),
             "eventId": [str(event_id) for event_id in event_ids],
@@ -30,12 +30,12 @@ def upload_snapshot(client, clock, site):
             "/gateway/snapshot", params=params, content=content, headers=site.gateway_headers
         )
 
-    return upload
+    return _upload_snapshot
 
 
 @pytest.fixture
 def fetch_event_pictures(context, client):
-    async def fetch(site, event_ids):
+    async def _fetch_event_pictures(site, event_ids):
         async with context.session_factory() as session:
             urls = await get_event_snapshot_urls(
                 session,
@@ -46,7 +46,7 @@ def fetch_event_pictures(context, client):
             )
         return {event_id: (await client.get(url)).content for event_id, url in urls.items()}
 
-    return fetch
+    return _fetch_event_pictures
 
 
 async def test_feed_has_the_latest_snapshot_and_its_time(

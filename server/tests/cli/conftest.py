@@ -17,7 +17,7 @@ def run_command(context):
         "BONGSU_STORAGE_DIRECTORY": str(settings.storage_directory),
     }
 
-    async def run(*arguments, **variables):
+    async def _run_command(*arguments, **variables):
         # A command starts its own event loop, so it needs its own thread.
         return await asyncio.to_thread(
             CliRunner().invoke,
@@ -27,14 +27,14 @@ def run_command(context):
             catch_exceptions=False,
         )
 
-    return run
+    return _run_command
 
 
 @pytest.fixture
 def run_json_command(run_command):
-    async def run(*arguments):
+    async def _run_json_command(*arguments):
         result = await run_command(*arguments, "--json")
         assert result.exit_code == 0, result.stderr
         return json.loads(result.stdout)
 
-    return run
+    return _run_json_command

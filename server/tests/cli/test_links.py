@@ -14,11 +14,11 @@ title = "24h"
 
 @pytest.fixture
 def set_links(run_command, tmp_path):
-    async def run(toml):
+    async def _set_links(toml):
         (tmp_path / "links.toml").write_text(toml, "utf-8")
         return await run_command("links", "set", tmp_path / "links.toml")
 
-    return run
+    return _set_links
 
 
 @pytest.mark.parametrize(

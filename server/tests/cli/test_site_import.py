@@ -25,21 +25,21 @@ ZONES = ["1,Car park,B1,0.2,0.5", "2,Lobby,1F,,", "3,Boiler room,B1,0.8,0.1"]
 
 @pytest.fixture
 def write_site_files(tmp_path):
-    def write(*, toml=SITE_TOML, zones=ZONES, plan_color="white", encoding="utf-8"):
+    def _write_site_files(*, toml=SITE_TOML, zones=ZONES, plan_color="white", encoding="utf-8"):
         (tmp_path / "site.toml").write_text(toml, encoding)
         (tmp_path / "zones.csv").write_text("\n".join(["number,name,floor,x,y", *zones]), encoding)
         Image.new("RGB", (400, 300), plan_color).save(tmp_path / "b1.png")
         return tmp_path / "site.toml"
 
-    return write
+    return _write_site_files
 
 
 @pytest.fixture
 def import_site(run_json_command, write_site_files):
-    async def run(*options, **contents):
+    async def _import_site(*options, **contents):
         return await run_json_command("site", "import", write_site_files(**contents), *options)
 
-    return run
+    return _import_site
 
 
 @pytest.fixture
@@ -56,12 +56,12 @@ async def get_dashboard(client, factory, import_site):
 
 @pytest.fixture
 def report_fire(client, run_json_command):
-    async def report(zone_number):
+    async def _report_fire(zone_number):
         key = (await run_json_command("gateway-key", "create", "hanbit-tower"))["key"]
         site = SimpleNamespace(gateway_headers={"Authorization": f"Bearer {key}"})
         await Gateway(client, site).report_zone(zone_number, "alarm")
 
-    return report
+    return _report_fire
 
 
 async def test_an_import_stores_the_zones(get_dashboard):

@@ -34,11 +34,11 @@ SITE_OPERATIONS = [item for item in SESSION_OPERATIONS if str(item) not in ACCOU
 
 @pytest.fixture
 def get_status(client, example_data):
-    async def send(operation, headers):
+    async def _get_status(operation, headers):
         request = replace(example_data.build_request(operation), headers=headers)
         return (await request.send(client)).status_code
 
-    return send
+    return _get_status
 
 
 def test_only_the_listed_routes_take_no_bearer_token():

@@ -19,11 +19,11 @@ async def member(factory, site):
 def create_alarm(factory, site):
     """Store a closed alarm at a Seoul time. By default it is a non-fire alarm."""
 
-    async def create(local_time="2027-01-08T12:00", *, confirm_sec=60, **columns):
+    async def _create_alarm(local_time="2027-01-08T12:00", *, confirm_sec=60, **columns):
         occurred_at = datetime.fromisoformat(f"{local_time}+09:00")
         values = {"status": "reset", "outcome": "nonfire_other"} | columns
         if values["outcome"]:
             values["confirmed_at"] = occurred_at + timedelta(seconds=confirm_sec)
         await factory.create_alarm(site, occurred_at=occurred_at, **values)
 
-    return create
+    return _create_alarm

@@ -10,11 +10,11 @@ from bongsu.insights import export
 
 @pytest.fixture
 def request_export(client, site, member):
-    async def request(params=None):
+    async def _request_export(params=None):
         path = f"/sites/{site.id}/alarm-export"
         return await client.get(path, params=params, headers=member.headers)
 
-    return request
+    return _request_export
 
 
 def read_rows(response):

@@ -3,11 +3,11 @@ import pytest
 
 @pytest.fixture
 def get_insights(client, site, member):
-    async def get(params=None):
+    async def _get_insights(params=None):
         path = f"/sites/{site.id}/insights"
         return (await client.get(path, params=params, headers=member.headers)).json()
 
-    return get
+    return _get_insights
 
 
 def get_nonzero_weeks(insights):

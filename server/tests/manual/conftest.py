@@ -31,13 +31,13 @@ def directory(tmp_path):
 
 @pytest.fixture
 def publish_directory(context, directory):
-    async def publish():
+    async def _publish_directory():
         async with context.session_factory.begin() as session:
             sources = load_sources(directory.path)
             now = context.clock.now()
             return await publish_articles(session, sources=sources, is_bundled=False, now=now)
 
-    return publish
+    return _publish_directory
 
 
 @pytest.fixture
@@ -47,8 +47,8 @@ async def user(factory):
 
 @pytest.fixture
 def get_manual(client, user):
-    async def get(**params):
+    async def _get_manual(**params):
         response = await client.get("/manual", params=params, headers=user.headers)
         return response.raise_for_status().json()
 
-    return get
+    return _get_manual

@@ -16,12 +16,12 @@ def deliver_after(app, context, webhook, monkeypatch):
         signals, "wake_topic", lambda topic: topic == OUTBOX_TOPIC or wake_topic(topic)
     )
 
-    async def deliver(**duration):
+    async def _deliver_after(**duration):
         context.clock.advance(**duration)
         await deliver_due_notifications(context)
         return webhook.receive_all()
 
-    return deliver
+    return _deliver_after
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from bongsu.receivers.tasks import announce_outages
 def run_server_for(context, deliver_after):
     """Simulate `seconds` of a running API and scheduler, and return the pushes attempted."""
 
-    async def run(*, seconds):
+    async def _run_server_for(*, seconds):
         await record_heartbeat(context, Component.API)
         pushes = []
         for _ in range(seconds // 10):
@@ -19,7 +19,7 @@ def run_server_for(context, deliver_after):
             pushes += await deliver_after(seconds=0)
         return pushes
 
-    return run
+    return _run_server_for
 
 
 async def test_outage_is_not_announced_within_120_seconds(run_server_for, phone):

@@ -22,7 +22,7 @@ def build_fire_report(zone_numbers):
 def submit_batch(context):
     """Submit one fire per (gateway key, zone number) as a single batch, and return their tasks."""
 
-    def submit(*fires):
+    def _submit_batch(*fires):
         queue = ReportQueue(context)
         return [
             asyncio.create_task(
@@ -31,7 +31,7 @@ def submit_batch(context):
             for key, zone_number in fires
         ]
 
-    return submit
+    return _submit_batch
 
 
 async def get_alarmed_zone_ids(context):

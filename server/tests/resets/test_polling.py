@@ -41,7 +41,7 @@ async def test_timeout_of_a_late_poll_is_the_remaining_time(gateway, pending_com
 def start_poll(app, context, site):
     """Return a waiting poll's task, and the future that signals its client's disconnection."""
 
-    async def start():
+    async def _start_poll():
         disconnection = asyncio.Future()
         poll = asyncio.create_task(
             wait_for_command(
@@ -55,7 +55,7 @@ def start_poll(app, context, site):
         await asyncio.sleep(0)
         return poll, disconnection
 
-    return start
+    return _start_poll
 
 
 async def test_timeout_counts_from_the_polls_arrival(start_poll, clock, phone, nonfire):

@@ -14,7 +14,7 @@ async def user(factory):
 
 @pytest.fixture
 def create_code(context, site):
-    async def create(role="member", can_reset=False, **options):
+    async def _create_code(role="member", can_reset=False, **options):
         async with context.session_factory.begin() as session:
             issued = await create_enrollment_code(
                 session,
@@ -27,15 +27,15 @@ def create_code(context, site):
             )
         return issued.code
 
-    return create
+    return _create_code
 
 
 @pytest.fixture
 def join_site(client):
-    async def join(user, code):
+    async def _join_site(user, code):
         return await client.post("/sites/join", json={"code": code}, headers=user.headers)
 
-    return join
+    return _join_site
 
 
 def convert_to_full_width(text):

@@ -5,19 +5,19 @@ import pytest
 
 @pytest.fixture
 def update_member(client, site):
-    async def update(actor, target, **body):
+    async def _update_member(actor, target, **body):
         url = f"/sites/{site.id}/members/{target.id}"
         return await client.patch(url, json=body, headers=actor.headers)
 
-    return update
+    return _update_member
 
 
 @pytest.fixture
 def remove_member(client, site):
-    async def remove(actor, target):
+    async def _remove_member(actor, target):
         return await client.delete(f"/sites/{site.id}/members/{target.id}", headers=actor.headers)
 
-    return remove
+    return _remove_member
 
 
 @pytest.fixture

@@ -8,16 +8,16 @@ from bongsu.notifications.models import Delivery
 
 @pytest.fixture
 def get_item(client, site, manager):
-    async def get(member):
+    async def _get_item(member):
         response = await client.get(f"/sites/{site.id}/members", headers=manager.headers)
         return next(item for item in response.json()["items"] if item["userId"] == str(member.id))
 
-    return get
+    return _get_item
 
 
 @pytest.fixture
 def add_delivery(clock, factory):
-    async def add(phone, *, is_acknowledged):
+    async def _add_delivery(phone, *, is_acknowledged):
         await factory.add(
             Delivery(
                 notification_id=uuid4(),
@@ -28,7 +28,7 @@ def add_delivery(clock, factory):
             )
         )
 
-    return add
+    return _add_delivery
 
 
 @pytest.mark.parametrize(("idle_day_count", "expected"), [(7, "reachable"), (8, "unconfirmed")])

@@ -43,21 +43,21 @@ EQUIVALENT_CSV_BY_NAME = {
 
 @pytest.fixture
 def read_csv(tmp_path):
-    def read(text, encoding="utf-8"):
+    def _read_csv(text, encoding="utf-8"):
         path = tmp_path / "zones.csv"
         path.write_bytes(text.encode(encoding))
         return read_zone_list(path)
 
-    return read
+    return _read_csv
 
 
 @pytest.fixture
 def read_workbook(tmp_path):
-    def read(workbook):
+    def _read_workbook(workbook):
         workbook.save(tmp_path / "zones.xlsx")
         return read_zone_list(tmp_path / "zones.xlsx")
 
-    return read
+    return _read_workbook
 
 
 def build_workbook(**rows_by_title):
