@@ -37,7 +37,13 @@ beforeEach(() => {
 })
 
 // These library components update themselves from timers, which a test has no way to wrap in act().
-const SELF_UPDATING_COMPONENTS = ['Animated(View)', 'ForwardRef(FlashList)', 'ViewHolderCollection']
+const SELF_UPDATING_COMPONENTS = [
+  'Animated(View)',
+  'ForwardRef(FlashList)',
+  'Modal',
+  'ViewHolderCollection',
+  'withAnimatable(View)'
+]
 const logError = console.error
 console.error = (message, ...values) => {
   if (!SELF_UPDATING_COMPONENTS.includes(values[0])) logError(message, ...values)

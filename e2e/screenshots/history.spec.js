@@ -1,4 +1,5 @@
 import { expect, goOffline, signIn, test } from '../support/screenshots'
+import { captureLoadStates } from './captureLoadStates'
 
 const LONG_ZONE_NAME = 'Staff canteen kitchen and dishwashing area by the east lifts'
 
@@ -10,7 +11,8 @@ async function openHistory({ page, site, t }) {
 }
 
 test('history without alarms', async ({ signedInPage: page, site, t, capture }) => {
-  await openHistory({ page, site, t })
+  const openScreen = () => openHistory({ page, site, t })
+  await captureLoadStates({ page, t, capture }, { name: 'history', urlPattern: /\/alarms\?/, openScreen })
   await expect(page.getByText(t('history.empty'))).toBeVisible()
   await capture('history/empty')
 

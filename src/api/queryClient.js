@@ -10,7 +10,7 @@ const CACHE_RETENTION_MS = 21 * 24 * 60 * 60 * 1000
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnReconnect: false, gcTime: CACHE_RETENTION_MS },
+      queries: { networkMode: 'always', retry: false, refetchOnReconnect: false, gcTime: Infinity },
       mutations: { networkMode: 'always', retry: false, gcTime: 0 }
     }
   })

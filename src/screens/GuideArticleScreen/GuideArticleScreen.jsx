@@ -4,7 +4,8 @@ import { Linking } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectArticle } from '../../store/guide'
-import { Button, EmptyState } from '../../ui'
+import { EmptyState } from '../../ui'
+import { EmergencyCallButton } from '../components/EmergencyCallButton'
 import { BookmarkButton } from '../components/guide/BookmarkButton'
 import { GuideContent } from '../components/guide/GuideContent'
 import { OfflineBar } from '../components/OfflineBar'
@@ -13,7 +14,6 @@ import { ScreenScrollView } from '../components/ScreenScrollView'
 import { SkeletonBlock, SkeletonCard } from '../components/Skeleton'
 import { ArticleView } from './components/ArticleView'
 
-const EMERGENCY_URL = 'tel:119'
 const SKELETON = (
   <>
     <SkeletonBlock height={88} />
@@ -27,9 +27,8 @@ export function GuideArticleScreen({ navigation, route }) {
   const [linkError, setLinkError] = useState(null)
 
   function openLink(url) {
-    const errorKey = url === EMERGENCY_URL ? 'alarm.dialFailed' : 'guide.article.linkFailed'
     setLinkError(null)
-    Linking.openURL(url).catch(() => setLinkError(t(errorKey)))
+    Linking.openURL(url).catch(() => setLinkError(t('guide.article.linkFailed')))
   }
 
   // Someone who opens the fire steps before they have been downloaded still needs the dialler.
@@ -40,17 +39,7 @@ export function GuideArticleScreen({ navigation, route }) {
       title={t(article ? `guide.categories.${article.category}.title` : 'common.tabs.guide')}
       actions={article && <BookmarkButton article={article} />}
       bar={linkError && <OfflineBar icon="alert-circle-outline" message={linkError} />}
-      footer={
-        hasCallButton && (
-          <Button
-            isCompact
-            variant="danger"
-            icon="phone"
-            label={t('alarm.call')}
-            onPress={() => openLink(EMERGENCY_URL)}
-          />
-        )
-      }
+      footer={hasCallButton && <EmergencyCallButton isCompact variant="danger" />}
     >
       <GuideContent skeleton={SKELETON}>
         {() =>

@@ -10,7 +10,7 @@ import { AlarmRow } from '../../components/AlarmRow'
 import { ScreenScrollView } from '../../components/ScreenScrollView'
 import { AlarmHeader } from './AlarmHeader'
 import { DangerCues } from './DangerCues'
-import { EmergencyCallButton } from './EmergencyCallButton'
+import { EmergencyCallButton } from '../../components/EmergencyCallButton'
 import { LocationCard } from './LocationCard'
 import { ResponseSummary } from './ResponseSummary'
 

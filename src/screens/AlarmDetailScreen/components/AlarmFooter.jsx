@@ -9,7 +9,7 @@ import { useStyles } from '../../../styles'
 import { Button, Text } from '../../../ui'
 import { ErrorNotice } from '../../components/ErrorNotice'
 import { predictResetRefusal } from '../alarmActions'
-import { EmergencyCallButton } from './EmergencyCallButton'
+import { EmergencyCallButton } from '../../components/EmergencyCallButton'
 
 export function AlarmFooter({ alarm, receiver, otherAlarms, actions, onOpen }) {
   const { t } = useTranslation()

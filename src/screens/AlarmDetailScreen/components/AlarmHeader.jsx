@@ -10,6 +10,9 @@ import { Icon, Text } from '../../../ui'
 import { AlarmStatusBadge } from '../../components/AlarmStatusBadge'
 import { ALARM_TYPE_APPEARANCE } from '../../components/appearance'
 
+// A longer location is set smaller, so that the floor plan stays in view.
+const MAX_HEADLINE_LENGTH = 36
+
 export function getHeaderTone(alarm) {
   if (isOpenFire(alarm)) return 'fireFill'
   return isOpenAlarm(alarm) ? 'fault' : 'neutral'
@@ -24,6 +27,7 @@ export function AlarmHeader({ alarm }) {
 
   const tone = getHeaderTone(alarm)
   const { foreground, background } = tones[tone]
+  const location = formatLocation(t, alarm.zone)
   const isFire = isOpenFire(alarm)
 
   return (
@@ -35,8 +39,12 @@ export function AlarmHeader({ alarm }) {
         </Text>
         <AlarmStatusBadge alarm={alarm} tone={isFire ? 'onFireFill' : tone} style={!isFire && styles.badge} />
       </View>
-      <Text role="heading" variant="headline" color={isFire ? foreground : 'onSurface'}>
-        {formatLocation(t, alarm.zone)}
+      <Text
+        role="heading"
+        variant={location.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+        color={isFire ? foreground : 'onSurface'}
+      >
+        {location}
       </Text>
       <Text variant="secondary" color={foreground} isTabular>
         {joinParts(
@@ -50,7 +58,7 @@ export function AlarmHeader({ alarm }) {
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  header: { paddingHorizontal: 20, paddingBottom: 20 },
+  header: { paddingHorizontal: 20, paddingTop: spacing.sm, paddingBottom: spacing.lg },
   typeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
   type: { flex: 1 },
   badge: { backgroundColor: colors.surface }

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 
-import { Button, ConfirmDialog } from '../../../ui'
+import { Button, ConfirmDialog } from '../../ui'
 
 export function EmergencyCallButton(props) {
   const { t } = useTranslation()
