@@ -6,7 +6,7 @@ from bongsu.auth.tokens import sign_token, verify_token
 from bongsu.settings import Settings
 
 TOKEN_PURPOSE = "file"
-# Counted from the start of the hour, so that a URL is the same for an hour and phones can cache it.
+# Counted from the start of the hour, so that a refetch doesn't make a phone reload its images.
 URL_LIFETIME = timedelta(hours=2)
 
 
