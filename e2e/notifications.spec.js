@@ -51,6 +51,7 @@ test('a push, a socket event and a restart show one notification', async ({ page
 
 test('an alarm raised while disconnected appears and alerts on reconnect', async ({ page, site }) => {
   await goOffline(page)
+  await expect.poll(() => getNotifierState(page)).toMatchObject({ monitoringStatus: 'disconnected' })
   await site.gateway.raiseFire(3)
 
   await goOnline(page)

@@ -102,3 +102,27 @@ test('fault without a floor plan', async ({ signedInPage: page, site, t, capture
   await expect(page.getByText(t('alarm.plan.noPosition'))).toBeVisible()
   await capture('alarm/fault')
 })
+
+test('alarm whose request fails, and after removal from the site', async ({
+  page,
+  backend,
+  site,
+  manager,
+  t,
+  capture
+}) => {
+  const member = await backend.createUser({ site })
+  await site.gateway.raiseFire(3)
+  await page.route('**/alarms/*', async (route) =>
+    route.fulfill({ response: await route.fetch(), status: 503, json: { code: 'database_unavailable' } })
+  )
+  await signIn(page, member)
+  await openFire(page)
+  await expect(page.getByRole('alert')).toBeVisible()
+  await capture('alarm/error')
+
+  await page.unrouteAll({ behavior: 'wait' })
+  await manager.api.delete(`/sites/${site.id}/members/${member.id}`)
+  await expect(page.getByText(t('common.notFound.title'))).toBeVisible()
+  await capture('alarm/not-found')
+})

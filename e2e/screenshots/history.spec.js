@@ -51,3 +51,14 @@ test('history with alarms', async ({ page, backend, t, capture }) => {
   await expect(page.getByText(t('history.export.failed'))).toBeVisible()
   await capture('history/offline')
 })
+
+test('insights without data', async ({ page, backend, t, capture }) => {
+  const site = await backend.createSite({ hasHistory: true })
+  await signIn(page, await backend.createUser({ site }))
+  await openHistory({ page, site, t })
+  await getButton(page, t('history.insights.title')).click()
+  await getButton(page, t('history.period.last12Weeks')).click()
+
+  const openScreen = () => page.getByRole('radio', { name: t('history.period.last52Weeks') }).click()
+  await captureLoadStates({ page, t, capture }, { name: 'insights', urlPattern: /\/insights\?/, openScreen })
+})
